@@ -1,0 +1,22 @@
+/** Input limits, enforced by the forms and by the server. */
+export const LIMITS = {
+  minGrossKg: 0.1,
+  maxGrossKg: 5000,
+  maxCrateCount: 999,
+  maxCrateWeightKg: 500,
+  maxContainerTareKg: 5000,
+  maxExpectedKg: 1_000_000,
+  maxWeighingCount: 200,
+  maxSizeCount: 50,
+  maxNameLength: 200,
+  maxCodeLength: 40,
+  maxNoteLength: 500,
+  minReasonLength: 5,
+  minPasswordLength: 8,
+  maxPasswordLength: 200,
+  maxJsonBytes: 1024 * 1024,
+  maxPhotoBytes: 10 * 1024 * 1024,
+  maxPhotoPixels: 40_000_000,
+  maxImportBytes: 5 * 1024 * 1024,
+  maxImportRowCount: 20_000,
+};

@@ -1,0 +1,46 @@
+import { sumKg, toGrams } from './weights.js';
+
+export const DEFAULT_TOLERANCE_PCT = 3;
+
+// A tolerance has at most three decimals, so scaling it by this factor gives an integer.
+const TOLERANCE_SCALE = 1000;
+
+/**
+ * Compares by integer cross-multiplication, so a deviation equal to the tolerance is green.
+ * @param {{expectedKg: number | null, actualKg: number, tolerancePct: number}} weights
+ * @returns {'green' | 'amber' | 'red' | null} Null without an expected weight.
+ */
+export const getToleranceBand = ({ expectedKg, actualKg, tolerancePct }) => {
+  if (expectedKg === null) return null;
+  const deviation = Math.abs(toGrams(actualKg) - toGrams(expectedKg)) * 100 * TOLERANCE_SCALE;
+  const limit = Math.round(tolerancePct * TOLERANCE_SCALE) * toGrams(expectedKg);
+  if (deviation <= limit) return 'green';
+  return deviation <= 2 * limit ? 'amber' : 'red';
+};
+
+/**
+ * @typedef {object} Deviation
+ * @property {'green' | 'amber' | 'red'} band
+ * @property {number} kg Negative for a shortfall.
+ * @property {number} pct Rounded to one decimal, and never negative.
+ */
+
+/**
+ * @param {{expectedKg: number | null, actualKg: number, tolerancePct: number}} weights
+ * @returns {Deviation | null} Null without an expected weight.
+ */
+export const getDeviation = (weights) => {
+  if (weights.expectedKg === null) return null;
+  const kg = sumKg([weights.actualKg, -weights.expectedKg]);
+  const pct = Math.round((Math.abs(kg) / weights.expectedKg) * 1000) / 10;
+  return { band: getToleranceBand(weights), kg, pct };
+};
+
+/**
+ * @param {import('./schemas/receipts.js').Receipt} receipt
+ * @returns {Deviation | null} Null for a void receipt or one without an expected weight.
+ */
+export const getReceiptDeviation = ({ isVoid, expectedKg, netTotalKg, snapshot }) =>
+  isVoid
+    ? null
+    : getDeviation({ expectedKg, actualKg: netTotalKg, tolerancePct: snapshot.tolerancePct });
