@@ -2,6 +2,7 @@ export * from './attention.js';
 export * from './documentType.js';
 export * from './enums.js';
 export * from './forms.js';
+export * from './labels.js';
 export * from './limits.js';
 export * from './numberText.js';
 export * from './permissions.js';
