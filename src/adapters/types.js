@@ -27,13 +27,14 @@
  * @typedef {object} KeyValueStorage
  * @property {() => Promise<string[]>} getAllKeys
  * @property {(keys: string[]) => Promise<Record<string, string | null>>} getMany
- * @property {(entries: Record<string, string>) => Promise<void>} setMany One transaction.
- * @property {(keys: string[]) => Promise<void>} removeMany
+ * @property {(entries: Record<string, string>) => Promise<void>} setMany One transaction of at most
+ *   999 entries, which is SQLite's limit up to Android 11.
+ * @property {(keys: string[]) => Promise<void>} removeMany Not atomic above 999 keys.
  */
 
 /**
  * @typedef {object} Keychain
- * @property {() => Promise<string | null>} getToken
+ * @property {() => Promise<string | null>} getToken Null when absent or no longer decryptable.
  * @property {(token: string) => Promise<void>} setToken
  * @property {() => Promise<void>} deleteToken
  */
@@ -66,7 +67,7 @@
  * @property {(path: string) => Promise<{name: string, modifiedAt: number}[]>} listFiles Empty for a
  *   missing directory.
  * @property {(path: string) => Promise<string>} getFileUri A URI that `Image` can show.
- * @property {(path: string) => Promise<UploadPart>} createPhotoPart
+ * @property {(path: string) => Promise<UploadPart>} createPhotoPart Rejects for a missing file.
  * @property {(fileName: string, content: Uint8Array | string) => Promise<string>} writeTemporaryFile
  *   Writes to the cache directory, a string as UTF-8, and resolves to a temporary URI.
  * @property {(fileName: string) => Promise<Uint8Array>} readFont A font that ships with the app,
