@@ -56,7 +56,11 @@ export default [
       'import-x/prefer-default-export': 'off',
       'jsdoc/require-jsdoc': [
         'error',
-        { publicOnly: true, require: { ArrowFunctionExpression: true, ClassDeclaration: true } },
+        {
+          publicOnly: true,
+          require: { ClassDeclaration: true },
+          contexts: ['VariableDeclarator > ArrowFunctionExpression'],
+        },
       ],
       'jsdoc/check-param-names': ['error', { checkDestructured: false }],
       'jsdoc/require-param': ['error', { checkDestructured: false }],
@@ -69,7 +73,7 @@ export default [
       // Immer drafts and canvas contexts are meant to be assigned to.
       'no-param-reassign': [
         'error',
-        { props: true, ignorePropertyModificationsFor: ['state', 'context', 'request'] },
+        { props: true, ignorePropertyModificationsFor: ['state', 'draft', 'context', 'request'] },
       ],
       'no-unused-vars': ['error', { ignoreRestSiblings: true }],
       'react/function-component-definition': ['error', { namedComponents: 'arrow-function' }],

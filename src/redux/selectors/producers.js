@@ -1,0 +1,90 @@
+import { createSearchKey, createSearchPredicate, foldText } from '@kantari/core';
+import { createSelector, lruMemoize, weakMapMemoize } from '@reduxjs/toolkit';
+import { shallowEqual } from 'react-redux';
+
+import { applyProducerItem } from '../../sync/outbox';
+import { selectOutboxItems } from './outbox';
+import { selectDays } from './receipts';
+
+/** @import { Producer } from '@kantari/core' */
+/** @import { RootState } from '../rootReducer' */
+
+const RECENT_PRODUCER_COUNT = 6;
+
+const getSearchKey = weakMapMemoize(createSearchKey);
+const getSortEntry = weakMapMemoize((producer) => ({ producer, sortKey: foldText(producer.name) }));
+
+const selectProducerItems = createSelector(
+  [selectOutboxItems],
+  (items) => items.filter(({ kind }) => kind === 'producer'),
+  // Queuing a receipt must not rebuild the producer list.
+  { memoize: lruMemoize, memoizeOptions: { resultEqualityCheck: shallowEqual } },
+);
+
+// Unsent changes are applied over the server's rows, so a pull cannot overwrite them.
+const selectProducersById = createSelector(
+  [(state) => state.producers, selectProducerItems],
+  (serverProducers, items) => {
+    if (items.length === 0) return serverProducers;
+    const producersById = { ...serverProducers };
+    for (const item of items) {
+      const id = producersById[item.recordId]?.aliasOfId ?? item.recordId;
+      producersById[id] = applyProducerItem(producersById[id], item);
+    }
+    return producersById;
+  },
+);
+
+/**
+ * Returns a function that finds a producer, archived or deleted too, by its id or by an alias.
+ * @type {(state: RootState) => (producerId: string) => Producer | undefined}
+ */
+export const selectProducerLookup = createSelector(
+  [selectProducersById],
+  (producersById) => (producerId) =>
+    producersById[producersById[producerId]?.aliasOfId] ?? producersById[producerId],
+);
+
+/** @type {(state: RootState, producerId: string) => Producer | undefined} */
+export const selectProducer = (state, producerId) => selectProducerLookup(state)(producerId);
+
+/**
+ * Sorted by name, archived producers included.
+ * @type {(state: RootState) => Producer[]}
+ */
+export const selectProducers = createSelector([selectProducersById], (producersById) =>
+  Object.values(producersById)
+    .filter((producer) => !producer.deleted && !producer.aliasOfId)
+    .map((producer) => getSortEntry(producer))
+    .sort((a, b) => Number(a.sortKey > b.sortKey) - Number(a.sortKey < b.sortKey))
+    .map(({ producer }) => producer),
+);
+
+/**
+ * @param {Producer[]} producers
+ * @param {string} query A name, VAT number or plate, or a part of one.
+ * @returns {Producer[]}
+ */
+export const searchProducers = (producers, query) => {
+  const matchesQuery = createSearchPredicate(query);
+  return producers.filter((producer) => matchesQuery(getSearchKey(producer)));
+};
+
+/**
+ * The active producers of the latest receipts, most recent first.
+ * @type {(state: RootState) => Producer[]}
+ */
+export const selectRecentProducers = createSelector(
+  [selectDays, selectProducerLookup],
+  (days, findProducer) => {
+    const producers = new Set();
+    for (const { rows } of days) {
+      for (const row of rows) {
+        const producer = findProducer(row.producerId);
+        if (producer && !producer.archived && !producer.deleted) producers.add(producer);
+        if (producers.size === RECENT_PRODUCER_COUNT) return [...producers];
+      }
+    }
+    return [...producers];
+  },
+);

@@ -1,0 +1,107 @@
+import { copyReceiptToDraft, createDraft } from '../draftModel';
+import { selectProducer } from '../selectors/producers';
+import { findLatestRow, selectDays } from '../selectors/receipts';
+import { draftCreated, draftDeleted, draftUpdated } from '../slices/drafts';
+import { listPhotoChecksums, releasePhotos } from './photos';
+import { loadReceipt } from './records';
+
+/** @import { Thunk } from '../store' */
+
+/**
+ * Commits an action of the drafts slice, then deletes the photos that it dropped.
+ * @param {{type: string, payload: {draftId: string}}} action
+ * @returns {Thunk}
+ */
+export const commitDraftAction =
+  (action) =>
+  async (dispatch, getState, { commit }) => {
+    const listChecksums = ({ drafts }) => {
+      const draft = drafts[action.payload.draftId];
+      return draft ? listPhotoChecksums(draft) : [];
+    };
+    const previousChecksums = listChecksums(getState());
+    await commit(action);
+    const checksums = new Set(listChecksums(getState()));
+    const droppedChecksums = previousChecksums.filter((checksum) => !checksums.has(checksum));
+    if (droppedChecksums.length > 0) await dispatch(releasePhotos(droppedChecksums));
+  };
+
+const saveNewDraft =
+  (draft) =>
+  async (dispatch, getState, { commit }) => {
+    await commit(draftCreated(draft));
+    return draft.id;
+  };
+
+// The crate weight comes from the catalogue, so that an admin's change applies to the next delivery.
+const getProductPrefill = (state, { productId, sizeId }) => {
+  const product = state.products[productId];
+  if (!product?.active) return {};
+  const size = product.sizes.find(({ id }) => id === sizeId) ?? product.sizes[0];
+  return { productId, sizeId: size.id, crateWeightKg: size.crateWeightKg };
+};
+
+const getTransportPrefill = ({ transporter, transportPlate }) => ({ transporter, transportPlate });
+
+/**
+ * Opens a draft, prefilled from the producer's last delivery.
+ * @param {string} producerId
+ * @returns {Thunk<string>} The draft's id.
+ */
+export const startDraft =
+  (producerId) =>
+  async (dispatch, getState, { getTimestamp }) => {
+    const producer = selectProducer(getState(), producerId);
+    const lastRow = findLatestRow(
+      selectDays(getState()),
+      (row) => row.producerId === producer.id && !row.isVoid,
+    );
+    const lastReceipt = lastRow && (await dispatch(loadReceipt(lastRow.id)));
+    const prefill = lastReceipt && {
+      ...getProductPrefill(getState(), lastReceipt),
+      ...getTransportPrefill(lastReceipt),
+      prefilledFromDay: lastReceipt.issuedOn,
+    };
+    const fields = {
+      createdAt: getTimestamp(),
+      producerId: producer.id,
+      transportPlate: producer.plate,
+    };
+    return dispatch(saveNewDraft(createDraft({ ...fields, ...prefill })));
+  };
+
+/**
+ * Opens a draft for another product on the same vehicle.
+ * @param {import('@kantari/core').Receipt} receipt
+ * @returns {Thunk<string>} The draft's id.
+ */
+export const startDraftForAnotherProduct =
+  (receipt) =>
+  (dispatch, getState, { getTimestamp }) => {
+    const fields = { createdAt: getTimestamp(), producerId: receipt.producerId };
+    return dispatch(saveNewDraft(createDraft({ ...fields, ...getTransportPrefill(receipt) })));
+  };
+
+/**
+ * Opens a draft with the bins and photos of a void receipt.
+ * @param {import('@kantari/core').Receipt} receipt
+ * @returns {Thunk<string>} The draft's id.
+ */
+export const reissueAsCopy =
+  (receipt) =>
+  (dispatch, getState, { getTimestamp }) =>
+    dispatch(saveNewDraft(copyReceiptToDraft(receipt, getTimestamp())));
+
+/**
+ * @param {string} draftId
+ * @param {Partial<import('../draftModel').Draft>} changes Validated values.
+ * @returns {Thunk}
+ */
+export const updateDraft = (draftId, changes) =>
+  commitDraftAction(draftUpdated({ draftId, changes }));
+
+/**
+ * @param {string} draftId
+ * @returns {Thunk}
+ */
+export const deleteDraft = (draftId) => commitDraftAction(draftDeleted({ draftId }));
