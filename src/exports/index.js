@@ -1,0 +1,1 @@
+export { buildExport, EXPORT_FORMATS } from './buildExport';
