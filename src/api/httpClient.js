@@ -8,8 +8,8 @@ const toAppError = (error) => {
   const { response } = error;
   if (!response?.status) return new AppError('server_unreachable', error.message, { cause: error });
   const { status, data } = response;
-  const defaultCode = status >= 500 ? 'server_error' : 'invalid_response';
-  return new AppError(data?.code ?? defaultCode, data?.message ?? error.message, { status });
+  const code = status >= 500 ? 'server_error' : (data?.code ?? 'invalid_response');
+  return new AppError(code, data?.message ?? error.message, { status });
 };
 
 /**

@@ -6,6 +6,7 @@ import { createHttpClient } from '../api/httpClient';
 import { createReceiptStorage } from '../storage/receiptStorage';
 import { FORMAT_VERSION, openStateStorage, PERSISTED_SLICE_NAMES } from '../storage/stateStorage';
 import { createSyncRunner } from '../sync/syncRunner';
+import { getSystemLanguage } from '../utils/systemLanguage';
 import { createCommitter } from './committer';
 import { rootReducer } from './rootReducer';
 import { selectPendingCount } from './selectors/outbox';
@@ -30,9 +31,6 @@ import { runSync } from './thunks/sync';
  * @template [Result=void]
  * @typedef {import('@reduxjs/toolkit').ThunkAction<Promise<Result>, import('./rootReducer').RootState, Services, import('@reduxjs/toolkit').UnknownAction>} Thunk
  */
-
-const getSystemLanguage = () =>
-  Intl.DateTimeFormat().resolvedOptions().locale.startsWith('el') ? 'el' : 'en';
 
 const createPersistConfig = (storage) => ({
   key: 'root',

@@ -107,3 +107,9 @@ export const selectHasReceipts = createSelector(
   [selectDays, (state, producerId) => producerId],
   (days, producerId) => findLatestRow(days, (row) => row.producerId === producerId) !== undefined,
 );
+
+/** @type {(state: RootState, receiptId: string) => ReceiptRow | undefined} */
+export const selectReceiptRow = createSelector(
+  [selectDays, (state, receiptId) => receiptId],
+  (days, receiptId) => findLatestRow(days, (row) => row.id === receiptId),
+);

@@ -87,7 +87,7 @@ export const takePhoto =
 
 /**
  * Continues a capture during which the app was terminated.
- * @returns {Thunk<string | null>} The id of the interrupted draft.
+ * @returns {Thunk<import('../draftModel').Draft | null>} The interrupted draft.
  */
 export const recoverCapture =
   () =>
@@ -95,5 +95,5 @@ export const recoverCapture =
     const draft = Object.values(getState().drafts).find(({ isCapturing }) => isCapturing);
     if (!draft) return null;
     await dispatch(attachPhoto(draft.id, () => camera.recoverPhoto()));
-    return draft.id;
+    return getState().drafts[draft.id];
   };

@@ -5,6 +5,7 @@ import { draftCreated, draftDeleted, draftUpdated } from '../slices/drafts';
 import { listPhotoChecksums, releasePhotos } from './photos';
 import { loadReceipt } from './records';
 
+/** @import { Draft } from '../draftModel' */
 /** @import { Thunk } from '../store' */
 
 /**
@@ -30,7 +31,7 @@ const saveNewDraft =
   (draft) =>
   async (dispatch, getState, { commit }) => {
     await commit(draftCreated(draft));
-    return draft.id;
+    return draft;
   };
 
 // The crate weight comes from the catalogue, so that an admin's change applies to the next delivery.
@@ -46,7 +47,7 @@ const getTransportPrefill = ({ transporter, transportPlate }) => ({ transporter,
 /**
  * Opens a draft, prefilled from the producer's last delivery.
  * @param {string} producerId
- * @returns {Thunk<string>} The draft's id.
+ * @returns {Thunk<Draft>}
  */
 export const startDraft =
   (producerId) =>
@@ -73,7 +74,7 @@ export const startDraft =
 /**
  * Opens a draft for another product on the same vehicle.
  * @param {import('@kantari/core').Receipt} receipt
- * @returns {Thunk<string>} The draft's id.
+ * @returns {Thunk<Draft>}
  */
 export const startDraftForAnotherProduct =
   (receipt) =>
@@ -85,7 +86,7 @@ export const startDraftForAnotherProduct =
 /**
  * Opens a draft with the bins and photos of a void receipt.
  * @param {import('@kantari/core').Receipt} receipt
- * @returns {Thunk<string>} The draft's id.
+ * @returns {Thunk<Draft>}
  */
 export const reissueAsCopy =
   (receipt) =>
@@ -94,7 +95,7 @@ export const reissueAsCopy =
 
 /**
  * @param {string} draftId
- * @param {Partial<import('../draftModel').Draft>} changes Validated values.
+ * @param {Partial<Draft>} changes Validated values.
  * @returns {Thunk}
  */
 export const updateDraft = (draftId, changes) =>

@@ -111,7 +111,7 @@ export const issueReceipt =
 /**
  * Turns a receipt that the server refused back into a draft, with its corrections applied.
  * @param {string} receiptId
- * @returns {Thunk<string>} The draft's id.
+ * @returns {Thunk<import('../draftModel').Draft>}
  */
 export const reopenReceipt =
   (receiptId) =>
@@ -132,5 +132,5 @@ export const reopenReceipt =
       if (firstItem.lastError.code !== 'id_conflict') draft.id = receiptId;
       return receiptReopened({ receiptId, draft });
     });
-    return draft.id;
+    return draft;
   };

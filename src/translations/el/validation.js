@@ -1,0 +1,17 @@
+export default {
+  required: 'Το πεδίο είναι υποχρεωτικό',
+  tooShort: 'Γράψτε τουλάχιστον %{limit} χαρακτήρες',
+  tooLong: 'Γράψτε έως %{limit} χαρακτήρες',
+  tooLarge: 'Το όριο είναι %{limit}',
+  notPositive: 'Γράψτε αριθμό μεγαλύτερο από 0',
+  notANumber: 'Γράψτε αριθμό, π.χ. 93,5',
+  notAnInteger: 'Γράψτε ακέραιο αριθμό',
+  ambiguousNumber: 'Χιλιάδες ή δεκαδικά; Γράψτε το όπως 1250 ή όπως 1,2500',
+  tooManyDecimals: 'Γράψτε έως 3 δεκαδικά',
+  invalidCharacter: 'Περιέχει κρυφό χαρακτήρα. Πληκτρολογήστε το ξανά',
+  invalidEmail: 'Γράψτε email όπως name@example.gr',
+  vatLength: 'Ο ΑΦΜ πρέπει να έχει 9 ψηφία',
+  vatCheckDigit: 'Ο ΑΦΜ δεν είναι έγκυρος. Ελέγξτε κάθε ψηφίο',
+  grossOutOfRange: 'Το μικτό πρέπει να είναι από 0,1 έως 5.000 kg',
+  netNotPositive: 'Το μικτό πρέπει να ξεπερνά το απόβαρο',
+};

@@ -1,0 +1,5 @@
+export default {
+  percentOver: '%{percent} πάνω',
+  percentUnder: '%{percent} κάτω',
+  withinTolerance: 'Εντός ανοχής',
+};

@@ -1,0 +1,17 @@
+export default {
+  required: 'This field is required',
+  tooShort: 'Enter at least %{limit} characters',
+  tooLong: 'Enter at most %{limit} characters',
+  tooLarge: 'Enter at most %{limit}',
+  notPositive: 'Enter a number greater than 0',
+  notANumber: 'Enter a number, such as 93.5',
+  notAnInteger: 'Enter a whole number',
+  ambiguousNumber: 'This could mean thousands or decimals. Type it like 1250, or like 1.2500',
+  tooManyDecimals: 'Use at most 3 decimals',
+  invalidCharacter: 'This contains a hidden character. Type it again',
+  invalidEmail: 'Enter an email such as name@example.gr',
+  vatLength: 'VAT must be 9 digits',
+  vatCheckDigit: 'This VAT number is not valid. Check each digit',
+  grossOutOfRange: 'Gross must be between 0.1 and 5,000 kg',
+  netNotPositive: 'Gross must be more than the tare',
+};
