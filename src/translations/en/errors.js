@@ -45,5 +45,6 @@ export default {
     'This file cannot be read. Open it in Excel and save it as “Excel Workbook” (.xlsx).',
   import_no_header: 'No header row was found. The file needs the columns Name and VAT number.',
   import_duplicate_column: 'Two columns have the same meaning. Delete or rename one of them.',
+  import_multiple_sheets: 'More than one sheet has a list of producers. Keep one list per file.',
   import_empty: 'The file has no producers under its header row.',
 };
