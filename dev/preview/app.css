@@ -12,3 +12,14 @@ body,
   display: flex;
   flex-direction: column;
 }
+
+/* A phone's scroll bars take no width, and its text fields have no focus ring. */
+* {
+  scrollbar-width: none;
+}
+
+input,
+textarea,
+select {
+  outline: none;
+}

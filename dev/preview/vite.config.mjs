@@ -3,8 +3,12 @@ import path from 'node:path';
 import tailwindcss from 'tailwindcss';
 import { defineConfig } from 'vite';
 
+import { scalePhotoPlugin } from './scalePhotoPlugin.mjs';
+
 const PREVIEW_DIRECTORY = import.meta.dirname;
 const REPOSITORY_DIRECTORY = path.resolve(PREVIEW_DIRECTORY, '../..');
+const PAGES = ['index.html', 'app.html'];
+const SERVER_URL = process.env.PREVIEW_SERVER_URL ?? 'http://127.0.0.1:3000';
 
 // React Native libraries keep their browser code in `.web.js` files.
 const EXTENSIONS = ['.web.js', '.mjs', '.js', '.jsx', '.json'];
@@ -17,6 +21,7 @@ export default defineConfig(({ mode }) => ({
   root: PREVIEW_DIRECTORY,
   cacheDir: process.env.PREVIEW_CACHE_DIRECTORY,
   clearScreen: false,
+  plugins: [scalePhotoPlugin],
   define: { global: 'globalThis', __DEV__: JSON.stringify(mode === 'development') },
   oxc: { jsx: { runtime: 'automatic', importSource: 'nativewind' } },
   resolve: {
@@ -34,6 +39,16 @@ export default defineConfig(({ mode }) => ({
       resolve: { extensions: EXTENSIONS, mainFields: MAIN_FIELDS },
     },
   },
-  build: { rolldownOptions: { moduleTypes: MODULE_TYPES } },
-  server: { host: '127.0.0.1', strictPort: true },
+  build: {
+    rolldownOptions: {
+      input: PAGES.map((page) => path.join(PREVIEW_DIRECTORY, page)),
+      moduleTypes: MODULE_TYPES,
+    },
+  },
+  server: {
+    host: '127.0.0.1',
+    strictPort: true,
+    // The app and its API share an origin here, so the server needs no CORS.
+    proxy: { '/api': { target: SERVER_URL, rewrite: (url) => url.replace(/^\/api/, '') } },
+  },
 }));

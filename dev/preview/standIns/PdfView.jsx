@@ -1,0 +1,54 @@
+import { useEffect, useEffectEvent, useRef } from 'react';
+
+import './standIns.css';
+
+// Canvas pixels per PDF point: an A4 page stays sharp at a phone's width and pixel density.
+const PAGE_SCALE = 2;
+
+const drawPages = async (uri, container, signal) => {
+  // PDF.js is as large as the app, so it loads on first use.
+  const { getDocumentProxy } = await import('unpdf');
+  const response = await fetch(uri);
+  const pdf = await getDocumentProxy(new Uint8Array(await response.arrayBuffer()));
+
+  try {
+    for (let pageNumber = 1; pageNumber <= pdf.numPages; pageNumber += 1) {
+      const page = await pdf.getPage(pageNumber);
+      const viewport = page.getViewport({ scale: PAGE_SCALE });
+      const canvas = document.createElement('canvas');
+      canvas.width = viewport.width;
+      canvas.height = viewport.height;
+      canvas.role = 'img';
+      canvas.ariaLabel = `PDF page ${pageNumber} of ${pdf.numPages}`;
+      await page.render({ canvas, viewport }).promise;
+      if (signal.aborted) return;
+      container.append(canvas);
+    }
+  } finally {
+    await pdf.loadingTask.destroy();
+  }
+};
+
+/**
+ * @param {import('../../../src/adapters/types').PdfViewProps} props
+ * @returns {import('react').ReactNode}
+ */
+export const PdfView = ({ uri, onError }) => {
+  const containerRef = useRef(null);
+  const reportError = useEffectEvent((error) => onError(error));
+
+  useEffect(() => {
+    const container = containerRef.current;
+    const controller = new AbortController();
+    drawPages(uri, container, controller.signal).catch((error) => {
+      if (!controller.signal.aborted) reportError(error);
+    });
+
+    return () => {
+      controller.abort();
+      container.replaceChildren();
+    };
+  }, [uri]);
+
+  return <div ref={containerRef} className="pdf-view" />;
+};
