@@ -1,0 +1,90 @@
+import { Pressable, View } from 'react-native';
+
+import { useAsyncPress } from '../../../utils/useAsyncPress';
+import AppText from '../../basics/appText';
+import Avatar from '../../basics/avatar';
+import Icon from '../../basics/icon';
+import StatusChip from '../../indicators/statusChip';
+import RowText from '../rowText';
+
+/**
+ * The row of a receipt, producer, user or bin.
+ * @param {object} props
+ * @param {string} props.title
+ * @param {string} [props.detail]
+ * @param {import('../../../themes').ColorName} [props.titleColor]
+ * @param {string} [props.avatarName]
+ * @param {import('react').ReactNode} [props.leading]
+ * @param {string} [props.value]
+ * @param {string} [props.subValue]
+ * @param {boolean} [props.struck] Strikes the value through, for a void receipt.
+ * @param {{ label: string, tone?: string, icon?: string }[]} [props.chips]
+ * @param {import('react').ReactNode} [props.trailing]
+ * @param {boolean} [props.chevron]
+ * @param {boolean} [props.inset] False inside a container that has its own side margin.
+ * @param {() => unknown} [props.onPress]
+ * @returns {import('react').ReactNode}
+ */
+const ListRow = ({
+  title,
+  detail,
+  titleColor,
+  avatarName,
+  leading,
+  value,
+  subValue,
+  struck = false,
+  chips = [],
+  trailing,
+  chevron = false,
+  inset = true,
+  onPress,
+  ...containerProps
+}) => {
+  const { isPending, handlePress } = useAsyncPress(onPress);
+  const Container = onPress ? Pressable : View;
+
+  return (
+    <Container
+      className={`min-h-14 flex-row items-center gap-3.5 border-b border-divider bg-white ${avatarName ? 'py-3.5' : 'py-2.5'} ${inset ? 'px-5' : ''} ${onPress ? 'active:bg-muted' : ''}`}
+      {...(onPress && { role: 'button', 'aria-busy': isPending, onPress: handlePress })}
+      {...containerProps}
+    >
+      {avatarName ? <Avatar name={avatarName} /> : leading}
+      <View className="flex-1 gap-1">
+        <View className={`flex-row gap-3 ${subValue ? 'items-start' : 'items-center'}`}>
+          <RowText title={title} detail={detail} color={titleColor} />
+          {value || subValue ? (
+            <View className="max-w-[50%] items-end">
+              {value ? (
+                <AppText variant="value" className={`text-right ${struck ? 'line-through' : ''}`}>
+                  {value}
+                </AppText>
+              ) : null}
+              {subValue ? (
+                <AppText variant="detail" color="textSecondary" tabular className="text-right">
+                  {subValue}
+                </AppText>
+              ) : null}
+            </View>
+          ) : null}
+        </View>
+        {chips.length > 0 && (
+          <View className="flex-row flex-wrap gap-1">
+            {chips.map(({ label, tone, icon }) => (
+              <StatusChip key={label} label={label} tone={tone} icon={icon} />
+            ))}
+          </View>
+        )}
+      </View>
+      {trailing ? <View className="max-w-[45%] items-end">{trailing}</View> : null}
+      {chevron && (
+        <View className="-mx-1.5">
+          <Icon name="chevron-right" color="outline" />
+        </View>
+      )}
+    </Container>
+  );
+};
+
+export default ListRow;
