@@ -1,0 +1,27 @@
+import { Controller, Dependencies, Get, UseFilters } from '@nestjs/common';
+import { BaseExceptionFilter } from '@nestjs/core';
+import { HealthCheck, HealthCheckService, SequelizeHealthIndicator } from '@nestjs/terminus';
+
+import { Public } from '../http/decorators.js';
+
+const PING_TIMEOUT_MS = 3000;
+
+/** Reports whether this process can reach the database. A failure keeps Terminus's format. */
+@Controller('health')
+@UseFilters(BaseExceptionFilter)
+@Dependencies(HealthCheckService, SequelizeHealthIndicator)
+export class HealthController {
+  constructor(health, database) {
+    this.health = health;
+    this.database = database;
+  }
+
+  @Get()
+  @Public()
+  @HealthCheck()
+  checkHealth() {
+    return this.health.check([
+      () => this.database.pingCheck('database', { timeout: PING_TIMEOUT_MS }),
+    ]);
+  }
+}

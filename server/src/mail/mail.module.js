@@ -1,0 +1,8 @@
+import { Module } from '@nestjs/common';
+
+import { JobsModule } from '../jobs/jobs.module.js';
+import { MailService } from './mail.service.js';
+
+/** Outgoing email. */
+@Module({ imports: [JobsModule], providers: [MailService], exports: [MailService] })
+export class MailModule {}

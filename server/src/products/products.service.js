@@ -1,0 +1,30 @@
+import { Dependencies, Injectable } from '@nestjs/common';
+
+import { TransactionsService } from '../database/transactions.service.js';
+import { createIdConflictError } from '../http/apiError.js';
+import { Product } from './product.model.js';
+import { findProducts, saveProduct } from './products.store.js';
+
+/** Maintains a company's catalogue. */
+@Injectable()
+@Dependencies(TransactionsService)
+export class ProductsService {
+  constructor(transactions) {
+    this.transactions = transactions;
+  }
+
+  putProduct({ companyId }, id, input) {
+    return this.transactions.write(companyId, async (context) => {
+      const { transaction } = context;
+      const stored = await Product.findByPk(id, { transaction });
+      if (stored && stored.companyId !== companyId) throw createIdConflictError('Product', id);
+
+      // Products are never deleted, so their count is the next free index.
+      const sortIndex =
+        stored?.sortIndex ?? (await Product.count({ where: { companyId }, transaction }));
+      await saveProduct(context, { ...input, id, sortIndex });
+      const [product] = await findProducts(context, { id });
+      return product;
+    });
+  }
+}

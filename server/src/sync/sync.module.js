@@ -1,0 +1,8 @@
+import { Module } from '@nestjs/common';
+
+import { SyncController } from './sync.controller.js';
+import { SyncService } from './sync.service.js';
+
+/** Incremental download of a company's records. */
+@Module({ controllers: [SyncController], providers: [SyncService] })
+export class SyncModule {}

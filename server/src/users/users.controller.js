@@ -1,0 +1,40 @@
+import { idSchema, invitationInputSchema, userSchema } from '@kantari/core';
+import { Bind, Body, Controller, Dependencies, Get, Param, Patch, Post } from '@nestjs/common';
+import * as z from 'zod';
+
+import { CurrentUser, RequirePermission, Responds } from '../http/decorators.js';
+import { UsersService } from './users.service.js';
+
+export const userListSchema = z.object({ users: z.array(userSchema) });
+export const userStatusInputSchema = userSchema.pick({ active: true });
+
+/** The accounts of a company, of every role. */
+@Controller('admin/operators')
+@RequirePermission('administer')
+@Dependencies(UsersService)
+export class UsersController {
+  constructor(users) {
+    this.users = users;
+  }
+
+  @Get()
+  @Responds(userListSchema)
+  @Bind(CurrentUser())
+  listUsers(user) {
+    return this.users.listUsers(user);
+  }
+
+  @Post()
+  @Responds(userSchema)
+  @Bind(CurrentUser(), Body({ schema: invitationInputSchema }))
+  inviteUser(user, input) {
+    return this.users.inviteUser(user, input);
+  }
+
+  @Patch(':uid')
+  @Responds(userSchema)
+  @Bind(CurrentUser(), Param('uid', { schema: idSchema }), Body({ schema: userStatusInputSchema }))
+  setUserActive(user, uid, { active }) {
+    return this.users.setUserActive(user, uid, active);
+  }
+}
