@@ -22,6 +22,7 @@ import ReceiptPdfScreen from '../screens/receipts/receiptPdf';
 import VoidReceiptScreen from '../screens/receipts/voidReceipt';
 import FirstSyncScreen from '../screens/startup/firstSync';
 import BinEntryScreen from '../screens/weighing/binEntry';
+import EditDraftScreen from '../screens/weighing/editDraft';
 import NewReceiptScreen from '../screens/weighing/newReceipt';
 import ReviewScreen from '../screens/weighing/review';
 import WeighingScreen from '../screens/weighing/weighing';
@@ -47,6 +48,7 @@ const SCREENS_BY_PERMISSION = {
     NewReceipt: NewReceiptScreen,
     Weighing: WeighingScreen,
     BinEntry: BinEntryScreen,
+    EditDraft: EditDraftScreen,
     Review: ReviewScreen,
     Correction: CorrectionScreen,
     VoidReceipt: VoidReceiptScreen,

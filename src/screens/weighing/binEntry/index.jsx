@@ -1,0 +1,146 @@
+import { useState } from 'react';
+import { ScrollView, View } from 'react-native';
+
+import {
+  AppText,
+  BottomBar,
+  Button,
+  ConfirmSheet,
+  Icon,
+  IconButton,
+  Screen,
+  ScreenHeader,
+} from '../../../components';
+import { useFormat, useTranslation } from '../../../translations';
+import { useIsCompact } from '../../../utils/useIsCompact';
+import WeighingPhoto from '../../shared/weighingPhoto';
+import { useBackInterceptor } from '../useBackInterceptor';
+import { useBinEntry } from './controller';
+import CratesField from './CratesField';
+import { getEntryStatus } from './entryStatus';
+import GrossField from './GrossField';
+import Keypad from './Keypad';
+import NetCard from './NetCard';
+
+/**
+ * Confirms or edits one bin, with the app's own keypad. Param: `draftId`.
+ * @param {import('@react-navigation/stack').StackScreenProps<object>} props
+ * @returns {import('react').ReactNode}
+ */
+const BinEntryScreen = ({ navigation, route }) => {
+  const { t } = useTranslation();
+  const { formatKg } = useFormat();
+  const isCompact = useIsCompact();
+  const bin = useBinEntry({ navigation, route });
+  const { values, readStatus, shownError, activeFieldName } = bin;
+  const {
+    draft: { entry },
+    producer,
+    product,
+  } = bin.details;
+  const status = getEntryStatus({ entry, values, readStatus, shownError });
+
+  const [isAskingToDiscard, setIsAskingToDiscard] = useState(false);
+  useBackInterceptor(() => (bin.hasChanges ? setIsAskingToDiscard(true) : bin.discardChanges()));
+
+  const confirmDiscard = () => {
+    setIsAskingToDiscard(false);
+    return bin.discardChanges();
+  };
+
+  const openPhoto = () =>
+    navigation.navigate('PhotoViewer', {
+      weighings: [{ seq: bin.seq, photoChecksum: entry.photoChecksum }],
+      initialIndex: 0,
+    });
+
+  return (
+    <Screen>
+      <ScreenHeader
+        title={t('common.binNumber', { number: bin.seq })}
+        subtitle={`${producer.name} · ${product.name}`}
+        onBack={navigation.goBack}
+        right={
+          bin.isEditing && (
+            <IconButton
+              icon="trash-can-outline"
+              label={t('weighing.removeBin')}
+              onPress={bin.removeBin}
+            />
+          )
+        }
+      />
+      <ScrollView
+        className="grow-0"
+        alwaysBounceVertical={false}
+        keyboardShouldPersistTaps="handled"
+      >
+        <View className={`px-5 ${isCompact ? 'pt-2' : 'pt-3.5'}`}>
+          <View className="flex-row gap-3">
+            <WeighingPhoto
+              weighing={entry}
+              width={isCompact ? 92 : 116}
+              height={isCompact ? 70 : 96}
+              onPress={entry.photoChecksum ? openPhoto : undefined}
+            />
+            <GrossField
+              text={values.grossText}
+              readStatus={readStatus}
+              isActive={activeFieldName === 'grossText'}
+              isHighlighted={status.color === 'warning'}
+              onPress={() => bin.activateField('grossText')}
+            />
+          </View>
+          <View className="flex-row items-center gap-1.5">
+            <Icon name={status.icon} size={20} color={status.color} />
+            <AppText
+              variant="detail"
+              weight="bold"
+              color={status.color}
+              aria-live="polite"
+              className="flex-1"
+            >
+              {t(status.messageKey, { weight: formatKg(entry.readKg ?? 0) })}
+            </AppText>
+            <Button
+              variant="link"
+              label={entry.photoChecksum ? t('weighing.retake') : t('weighing.takePhoto')}
+              onPress={bin.retakePhoto}
+            />
+          </View>
+          <View className={isCompact ? 'gap-1' : 'gap-2.5'}>
+            <CratesField
+              text={values.cratesText}
+              crateWeightKg={values.crateWeightKg}
+              isActive={activeFieldName === 'cratesText'}
+              onPress={() => bin.activateField('cratesText')}
+              onAdd={bin.addCrates}
+            />
+            <NetCard values={values} onSave={bin.saveEntry} />
+          </View>
+        </View>
+      </ScrollView>
+      <Keypad isDecimalEnabled={activeFieldName === 'grossText'} onPressKey={bin.pressKey} />
+      <BottomBar divider={false}>
+        <Button
+          size={isCompact ? 'medium' : 'large'}
+          icon="check"
+          label={t('common.confirm')}
+          onPress={bin.confirmBin}
+        />
+      </BottomBar>
+      <ConfirmSheet
+        danger
+        visible={isAskingToDiscard}
+        title={bin.isEditing ? t('common.discardChanges.title') : t('weighing.discardBinTitle')}
+        message={bin.isEditing ? t('weighing.discardEditMessage') : t('weighing.discardBinMessage')}
+        confirmLabel={t('common.discardChanges.confirm')}
+        cancelLabel={t('common.discardChanges.cancel')}
+        onConfirm={confirmDiscard}
+        onClose={() => setIsAskingToDiscard(false)}
+      />
+    </Screen>
+  );
+};
+
+export default BinEntryScreen;

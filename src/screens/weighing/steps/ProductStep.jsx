@@ -1,0 +1,80 @@
+import { formatDecimalInput, receiptInputSchema, weighingValuesSchema } from '@kantari/core';
+import { useWatch } from 'react-hook-form';
+import { View } from 'react-native';
+import { useSelector } from 'react-redux';
+
+import { selectProducts } from '../../../redux/selectors/products';
+import { useTranslation } from '../../../translations';
+import FormSelectField from '../../shared/formSelectField';
+import FormTextField from '../../shared/formTextField';
+import { useSchemaForm } from '../../shared/hooks/useSchemaForm';
+import StepForm from './StepForm';
+
+const SCHEMAS = { ...receiptInputSchema.shape, ...weighingValuesSchema.shape };
+const AS_USER_INPUT = { shouldDirty: true, shouldValidate: true };
+
+/**
+ * Product, size and both tare weights.
+ * @param {import('./StepForm').StepProps} props
+ * @returns {import('react').ReactNode}
+ */
+const ProductStep = ({ details, ...stepProps }) => {
+  const { t, language } = useTranslation();
+  const { draft } = details;
+  const products = useSelector(selectProducts).filter(
+    ({ id, active }) => active || id === draft.productId,
+  );
+  const form = useSchemaForm(SCHEMAS, {
+    productId: draft.productId,
+    sizeId: draft.sizeId,
+    crateWeightKg: formatDecimalInput(draft.crateWeightKg, language),
+    containerTareKg: formatDecimalInput(draft.containerTareKg, language),
+  });
+  const { control, setValue } = form;
+  const getSizes = (productId) => products.find(({ id }) => id === productId)?.sizes ?? [];
+  const sizes = getSizes(useWatch({ control, name: 'productId' }));
+
+  const applySize = ({ id, crateWeightKg }) => {
+    setValue('sizeId', id, AS_USER_INPUT);
+    setValue('crateWeightKg', formatDecimalInput(crateWeightKg, language), AS_USER_INPUT);
+  };
+
+  const weightProps = {
+    control,
+    suffix: t('common.kg'),
+    keyboardType: 'decimal-pad',
+    selectTextOnFocus: true,
+    className: 'flex-1',
+  };
+
+  return (
+    <StepForm details={details} form={form} schemas={SCHEMAS} {...stepProps}>
+      <FormSelectField
+        control={control}
+        name="productId"
+        label={t('common.product')}
+        hint={products.length === 0 ? t('weighing.noActiveProducts') : undefined}
+        options={products.map(({ id, name }) => ({ value: id, label: name }))}
+        onChange={(productId) => applySize(getSizes(productId)[0])}
+      />
+      <FormSelectField
+        control={control}
+        name="sizeId"
+        label={t('common.size')}
+        disabled={sizes.length === 0}
+        options={sizes.map(({ id, label }) => ({ value: id, label }))}
+        onChange={(sizeId) => applySize(sizes.find(({ id }) => id === sizeId))}
+      />
+      <View className="flex-row gap-3">
+        <FormTextField name="crateWeightKg" label={t('weighing.crateWeight')} {...weightProps} />
+        <FormTextField
+          name="containerTareKg"
+          label={t('weighing.containerTare')}
+          {...weightProps}
+        />
+      </View>
+    </StepForm>
+  );
+};
+
+export default ProductStep;

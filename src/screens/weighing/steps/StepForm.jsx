@@ -1,0 +1,90 @@
+import { parseField } from '@kantari/core';
+import { useEffect, useEffectEvent } from 'react';
+import { View } from 'react-native';
+
+import {
+  BottomBar,
+  Button,
+  FormScreen,
+  Notice,
+  ScreenHeader,
+  StatusChip,
+} from '../../../components';
+import { useFormat, useTranslation } from '../../../translations';
+import DiscardGuard from '../../shared/discardGuard';
+import ProducerRow from './ProducerRow';
+
+/**
+ * @typedef {object} StepProps
+ * @property {import('../../../redux/selectors/drafts').DraftDetails} details
+ * @property {object} headerProps For the ScreenHeader.
+ * @property {string} submitLabel
+ * @property {(values: object) => Promise<void>} onSubmit
+ * @property {(changes: object) => void} [onValidChange] Saves each valid change. Without it, leaving
+ *   the screen with changes asks first.
+ */
+
+/**
+ * The frame of the product and transport steps.
+ * @param {StepProps & {form: import('react-hook-form').UseFormReturn, schemas: object, children: import('react').ReactNode}} props
+ * @returns {import('react').ReactNode}
+ */
+const StepForm = ({
+  details: { draft, producer },
+  headerProps,
+  submitLabel,
+  onSubmit,
+  onValidChange,
+  form,
+  schemas,
+  children,
+}) => {
+  const { t } = useTranslation();
+  const { formatLongDayMonth } = useFormat();
+
+  const handleChange = useEffectEvent(({ name, values }) => {
+    if (!name) return;
+    const { value, error } = parseField(schemas[name], values[name]);
+    if (!error) onValidChange?.({ [name]: value });
+  });
+  useEffect(() => form.subscribe({ formState: { values: true }, callback: handleChange }), [form]);
+
+  const footer = (
+    <BottomBar row>
+      <Button
+        variant="secondary"
+        label={t('common.back')}
+        onPress={headerProps.onBack}
+        className="grow"
+      />
+      <Button
+        label={submitLabel}
+        onPress={form.handleSubmit((values) => onSubmit(values))}
+        className="shrink grow-[4]"
+      />
+    </BottomBar>
+  );
+
+  return (
+    <FormScreen header={<ScreenHeader {...headerProps} />} footer={footer} padded={false}>
+      <ProducerRow
+        producer={producer}
+        trailing={
+          <StatusChip icon="sprout-outline" label={t(`common.vatStatuses.${producer.vatStatus}`)} />
+        }
+      />
+      <View className="gap-4 p-5">
+        {draft.prefilledFromDay !== null && draft.step !== 'weighing' && (
+          <Notice
+            icon="history"
+            message={t('weighing.prefilled', { day: formatLongDayMonth(draft.prefilledFromDay) })}
+          />
+        )}
+        {children}
+      </View>
+      {!onValidChange && <DiscardGuard control={form.control} />}
+    </FormScreen>
+  );
+};
+
+export default StepForm;
