@@ -118,6 +118,11 @@ export default [
       ],
     },
   },
+  {
+    // Training imports the server's crop code, so that it cannot differ from inference.
+    files: ['tools/reader/**'],
+    rules: { 'import-x/no-relative-packages': 'off' },
+  },
   { files: ['{dev,tools}/**'], rules: { 'no-console': 'off' } },
   { files: ['**/test/**'], languageOptions: { globals: globals.jest } },
   {

@@ -1,3 +1,4 @@
+import { AppError } from '../../utils/AppError';
 import { copyReceiptToDraft, createDraft } from '../draftModel';
 import { selectProducer } from '../selectors/producers';
 import { findLatestRow, selectDays } from '../selectors/receipts';
@@ -30,6 +31,14 @@ export const commitDraftAction =
 const saveNewDraft =
   (draft) =>
   async (dispatch, getState, { commit }) => {
+    // An interrupted pull can leave a receipt whose producer or product is on the next page.
+    const hasProduct = draft.productId === null || draft.productId in getState().products;
+    if (!hasProduct || !selectProducer(getState(), draft.producerId)) {
+      throw new AppError(
+        'sync_incomplete',
+        `producerId=${draft.producerId} or productId=${draft.productId} is not stored`,
+      );
+    }
     await commit(draftCreated(draft));
     return draft;
   };

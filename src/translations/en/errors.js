@@ -34,6 +34,7 @@ export default {
   invalid_weighing: 'Check the gross weight and the tare of this bin.',
   invalid_draft: 'A bin or a detail of this receipt is not valid. Go back and check it.',
   entry_unconfirmed: 'One bin is not confirmed yet. Confirm or discard it first.',
+  sync_incomplete: 'This phone has not finished syncing. Try again when it has a signal.',
   receipt_void: 'This receipt is void and cannot be changed.',
   receipt_not_blocked: 'This receipt is being sent again. Wait a moment.',
   producer_email_missing: 'This producer has no email. Add one, or share the PDF.',

@@ -36,7 +36,7 @@ const CratesField = ({ text, crateWeightKg, isActive, onPress, onAdd }) => {
         <Pressable
           role="button"
           aria-label={t('weighing.crates')}
-          aria-selected={isActive}
+          accessibilityState={{ selected: isActive }}
           accessibilityValue={{ text }}
           onPress={onPress}
           className={`min-w-[76px] flex-row items-center justify-center gap-1 rounded-md px-1 active:opacity-70 ${isActive ? 'border-2 border-text' : 'border border-outline'}`}

@@ -34,7 +34,7 @@ const GrossField = ({ text, readStatus, isActive, isHighlighted, onPress }) => {
     <Pressable
       role="button"
       aria-label={t('common.gross')}
-      aria-selected={isActive}
+      accessibilityState={{ selected: isActive }}
       accessibilityValue={{ text: localText }}
       onPress={onPress}
       className={`flex-1 rounded-md border-2 px-3 pt-1 active:opacity-70 ${isHighlighted ? 'border-warning bg-warningSurface' : plainClassName}`}
