@@ -13,6 +13,11 @@ export default {
     other:
       '%{count} unsent records are safe on this phone. They are sent when an operator or admin signs in.',
   },
+  unsentWorkOfOtherServer: {
+    one: '1 unsent record is safe on this phone. To send it, sign in on the previous server.',
+    other:
+      '%{count} unsent records are safe on this phone. To send them, sign in on the previous server.',
+  },
   newPassword: 'New password',
   newPasswordHint: 'At least %{count} characters',
   choosePassword: {

@@ -9,6 +9,8 @@ import { useTranslation } from '../../../translations';
 import { getErrorMessage } from '../../../utils/errorMessages';
 import FormTextField from '../../shared/formTextField';
 import FormError from '../shared/formError';
+import { EMAIL_INPUT_PROPS, getFieldProps } from '../shared/inputProps';
+import { selectIsDataOfCurrentServer } from '../shared/selectors';
 import BrandHeader from './BrandHeader';
 import { useSignInForm } from './controller';
 import ServerLink from './ServerLink';
@@ -22,6 +24,7 @@ const SignInScreen = ({ navigation }) => {
   const serverUrl = useSelector(selectServerUrl);
   const signOutCode = useSelector(selectSignOutCode);
   const pendingCount = useSelector(selectPendingCount);
+  const isDataOfCurrentServer = useSelector(selectIsDataOfCurrentServer);
   const { form, submit, isSubmitting } = useSignInForm();
   const { isSubmitted } = form.formState;
   const scrollRef = useRef(null);
@@ -51,7 +54,10 @@ const SignInScreen = ({ navigation }) => {
           {pendingCount > 0 && (
             <Notice
               icon="cloud-upload-outline"
-              message={t('auth.unsentWork', { count: pendingCount })}
+              message={t(
+                isDataOfCurrentServer ? 'auth.unsentWork' : 'auth.unsentWorkOfOtherServer',
+                { count: pendingCount },
+              )}
             />
           )}
           {!serverUrl && (
@@ -63,16 +69,10 @@ const SignInScreen = ({ navigation }) => {
             />
           )}
           <FormTextField
-            control={form.control}
-            name="email"
+            {...getFieldProps(form, 'email', 'password')}
+            {...EMAIL_INPUT_PROPS}
             label={t('auth.email')}
-            keyboardType="email-address"
-            autoCapitalize="none"
-            autoCorrect={false}
             autoComplete="username"
-            returnKeyType="next"
-            submitBehavior="submit"
-            onSubmitEditing={() => form.setFocus('password')}
           />
           <FormTextField
             password
