@@ -2,19 +2,21 @@ import { useEffect, useEffectEvent, useRef } from 'react';
 
 import './standIns.css';
 
-// Canvas pixels per PDF point: an A4 page stays sharp at a phone's width and pixel density.
-const PAGE_SCALE = 2;
+// Small print is illegible at one canvas pixel per CSS pixel.
+const MIN_PIXEL_RATIO = 2;
 
 const drawPages = async (uri, container, signal) => {
   // PDF.js is as large as the app, so it loads on first use.
   const { getDocumentProxy } = await import('unpdf');
   const response = await fetch(uri);
   const pdf = await getDocumentProxy(new Uint8Array(await response.arrayBuffer()));
+  const canvasWidth = window.innerWidth * Math.max(window.devicePixelRatio, MIN_PIXEL_RATIO);
 
   try {
     for (let pageNumber = 1; pageNumber <= pdf.numPages; pageNumber += 1) {
       const page = await pdf.getPage(pageNumber);
-      const viewport = page.getViewport({ scale: PAGE_SCALE });
+      const scale = canvasWidth / page.getViewport({ scale: 1 }).width;
+      const viewport = page.getViewport({ scale });
       const canvas = document.createElement('canvas');
       canvas.width = viewport.width;
       canvas.height = viewport.height;
