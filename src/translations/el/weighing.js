@@ -1,6 +1,7 @@
 export default {
   newReceipt: 'Νέα παραλαβή',
   transport: 'Μεταφορά',
+  previousStep: 'Πίσω ένα βήμα',
   searchProducers: 'Όνομα, ΑΦΜ ή πινακίδα',
   recentProducers: 'Πρόσφατοι',
   producersByName: 'Αλφαβητικά',
@@ -42,6 +43,7 @@ export default {
     product: 'Αλλαγή προϊόντος ή απόβαρου',
     transport: 'Μεταφορά, αναμενόμενα κιλά, σημείωση',
   },
+  totalChanged: 'Το καθαρό σύνολο άλλαξε από %{oldWeight} σε %{newWeight}.',
   anotherTruck: 'Ζύγιση άλλου οχήματος',
   anotherTruckDetail: 'Το πρόχειρο περιμένει στο «Για έλεγχο».',
   deleteDraft: 'Διαγραφή προχείρου',

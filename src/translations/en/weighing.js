@@ -1,6 +1,7 @@
 export default {
   newReceipt: 'New receipt',
   transport: 'Transport',
+  previousStep: 'Back one step',
   searchProducers: 'Name, VAT number or plate',
   recentProducers: 'Recent',
   producersByName: 'A to Z',
@@ -42,6 +43,7 @@ export default {
     product: 'Change product or tare',
     transport: 'Transport, expected kg, note',
   },
+  totalChanged: 'The net total changed from %{oldWeight} to %{newWeight}.',
   anotherTruck: 'Weigh another truck',
   anotherTruckDetail: 'This draft waits under Attention.',
   deleteDraft: 'Delete draft',

@@ -54,6 +54,7 @@ const StepForm = ({
       <Button
         variant="secondary"
         label={t('common.back')}
+        aria-label={t('weighing.previousStep')}
         onPress={headerProps.onBack}
         className="grow"
       />
