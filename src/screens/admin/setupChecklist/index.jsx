@@ -8,7 +8,7 @@ import { IconButton, Notice, ProgressBar, RowText } from '../../../components';
 import { selectCompany, selectHasPermission } from '../../../redux/selectors/session';
 import { completeSetupSteps } from '../../../redux/thunks/admin';
 import { useTranslation } from '../../../translations';
-import ActionConfirmSheet from '../../auth/shared/actionConfirmSheet';
+import ActionConfirmSheet from '../../shared/actionConfirmSheet';
 import StepRow from './StepRow';
 
 const ROUTE_NAMES_BY_STEP = {

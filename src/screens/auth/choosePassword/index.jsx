@@ -4,9 +4,9 @@ import { useDispatch } from 'react-redux';
 import { AppText, FormScreen, ScreenHeader } from '../../../components';
 import { activateAccount } from '../../../redux/thunks/session';
 import { useTranslation } from '../../../translations';
+import FormFooter from '../../shared/formFooter';
+import { useFormSubmit } from '../../shared/hooks/useFormSubmit';
 import { useSchemaForm } from '../../shared/hooks/useSchemaForm';
-import FormFooter from '../shared/formFooter';
-import { useFormSubmit } from '../shared/useFormSubmit';
 import NewPasswordField from '../shared/newPasswordField';
 
 /**

@@ -7,9 +7,9 @@ import { selectServerUrl } from '../../../redux/selectors/session';
 import { changeServer } from '../../../redux/thunks/session';
 import { useTranslation } from '../../../translations';
 import { showToast } from '../../../utils/toast';
-import FormFooter from '../shared/formFooter';
+import FormFooter from '../../shared/formFooter';
 import FormTextField from '../../shared/formTextField';
-import { useFormSubmit } from '../shared/useFormSubmit';
+import { useFormSubmit } from '../../shared/hooks/useFormSubmit';
 import { useSchemaForm } from '../../shared/hooks/useSchemaForm';
 import { selectIsDataOfCurrentServer } from '../shared/selectors';
 

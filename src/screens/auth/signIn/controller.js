@@ -3,8 +3,8 @@ import { useNavigation } from '@react-navigation/native';
 import { useDispatch } from 'react-redux';
 
 import { signIn } from '../../../redux/thunks/session';
+import { useFormSubmit } from '../../shared/hooks/useFormSubmit';
 import { useSchemaForm } from '../../shared/hooks/useSchemaForm';
-import { useFormSubmit } from '../shared/useFormSubmit';
 
 /** @returns {{form: import('react-hook-form').UseFormReturn, submit: () => Promise<void>, isSubmitting: boolean}} */
 export const useSignInForm = () => {

@@ -6,11 +6,11 @@ import { changePassword } from '../../../redux/thunks/session';
 import { useTranslation } from '../../../translations';
 import { showToast } from '../../../utils/toast';
 import NewPasswordField from '../../auth/shared/newPasswordField';
-import FormFooter from '../../auth/shared/formFooter';
+import FormFooter from '../../shared/formFooter';
 import FormTextField from '../../shared/formTextField';
-import { useFormSubmit } from '../../auth/shared/useFormSubmit';
+import { useFormSubmit } from '../../shared/hooks/useFormSubmit';
 import { useSchemaForm } from '../../shared/hooks/useSchemaForm';
-import { getFieldProps } from '../../auth/shared/inputProps';
+import { getFieldProps } from '../../shared/inputProps';
 
 const FIELD_NAMES_BY_ERROR_CODE = { wrong_password: 'currentPassword' };
 

@@ -6,7 +6,7 @@ import { selectPendingCount } from '../../../redux/selectors/outbox';
 import { selectIsOnline } from '../../../redux/selectors/sync';
 import { signOut } from '../../../redux/thunks/session';
 import { useTranslation } from '../../../translations';
-import ActionConfirmSheet from '../../auth/shared/actionConfirmSheet';
+import ActionConfirmSheet from '../../shared/actionConfirmSheet';
 
 /**
  * @param {{visible: boolean, onClose: () => void}} props

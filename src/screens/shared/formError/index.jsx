@@ -1,6 +1,6 @@
 import { useFormState } from 'react-hook-form';
 
-import { Notice } from '../../../../components';
+import { Notice } from '../../../components';
 
 /**
  * Shows why the last submission failed, when no single field was the cause.

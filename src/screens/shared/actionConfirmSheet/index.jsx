@@ -1,8 +1,8 @@
 import { useState } from 'react';
 
-import { ConfirmSheet, Notice } from '../../../../components';
-import { useTranslation } from '../../../../translations';
-import { getErrorMessage } from '../../../../utils/errorMessages';
+import { ConfirmSheet, Notice } from '../../../components';
+import { useTranslation } from '../../../translations';
+import { getErrorMessage } from '../../../utils/errorMessages';
 
 /**
  * A ConfirmSheet that closes when its action succeeds, and stays open with the cause when it fails.

@@ -1,8 +1,8 @@
 import { useSelector } from 'react-redux';
 
-import { BottomBar, Button } from '../../../../components';
-import { selectIsOnline } from '../../../../redux/selectors/sync';
-import { useTranslation } from '../../../../translations';
+import { BottomBar, Button } from '../../../components';
+import { selectIsOnline } from '../../../redux/selectors/sync';
+import { useTranslation } from '../../../translations';
 import FormError from '../formError';
 
 /**
