@@ -2,6 +2,7 @@ import { hasPermission } from '@kantari/core';
 
 import AdminSettingsScreen from '../screens/admin/adminSettings';
 import CompanyFormScreen from '../screens/admin/companyForm';
+import CrateWeightsScreen from '../screens/admin/crateWeights';
 import InviteUserScreen from '../screens/admin/inviteUser';
 import ProducerImportScreen from '../screens/admin/producerImport';
 import ProductFormScreen from '../screens/admin/productForm';
@@ -63,6 +64,7 @@ const SCREENS_BY_PERMISSION = {
     CompanyForm: CompanyFormScreen,
     Products: ProductsScreen,
     ProductForm: ProductFormScreen,
+    CrateWeights: CrateWeightsScreen,
     Users: UsersScreen,
     InviteUser: InviteUserScreen,
     ProducerImport: ProducerImportScreen,

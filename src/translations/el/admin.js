@@ -66,6 +66,8 @@ export default {
     activeHint: 'Εμφανίζεται στις νέες παραλαβές',
     sizes: 'Μεγέθη και βάρη τελάρων',
     commonCrateWeight: 'Βάρος τελάρου για όλα τα μεγέθη',
+    ungraded: 'Χωρίς διαλογή',
+    crateKg: 'Τελάρο kg',
     sizeLabel: 'Μέγεθος %{number}',
     sizeCrateWeight: 'Τελάρο για το μέγεθος %{number}',
     addSize: 'Προσθήκη μεγέθους',

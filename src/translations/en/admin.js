@@ -66,6 +66,8 @@ export default {
     activeHint: 'Offered on new receipts',
     sizes: 'Sizes and crate weights',
     commonCrateWeight: 'Crate weight for all sizes',
+    ungraded: 'Ungraded',
+    crateKg: 'Crate kg',
     sizeLabel: 'Size %{number}',
     sizeCrateWeight: 'Crate weight of size %{number}',
     addSize: 'Add size',

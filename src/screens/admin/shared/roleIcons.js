@@ -1,0 +1,5 @@
+export const ROLE_ICONS = {
+  operator: 'scale',
+  admin: 'shield-account-outline',
+  accountant: 'calculator-variant-outline',
+};
