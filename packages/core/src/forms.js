@@ -39,7 +39,10 @@ export const parseField = (schema, input) => {
   const { value, errorCode } = isText && isNumeric ? parseDecimal(input) : { value: input };
   if (errorCode) return { error: { errorCode } };
   const result = schema.safeParse(value);
-  return result.success ? { value: result.data } : { error: toFieldError(result.error.issues[0]) };
+  if (result.success) return { value: result.data };
+  // z.int() reports the safe integer range, with origin 'int', before the field's own limit.
+  const { issues } = result.error;
+  return { error: toFieldError(issues.find(({ origin }) => origin !== 'int') ?? issues[0]) };
 };
 
 /**

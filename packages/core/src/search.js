@@ -29,6 +29,12 @@ const PHONETIC_RULES = [
   [/([a-z])\1/g, '$1'],
 ];
 
+// The second letters of the Latin digraphs that begin with each letter.
+const DIGRAPH_ENDINGS = { c: ['h'], m: ['p'], n: ['t', 'g'], o: ['u', 'i'], p: ['h'], t: ['h'] };
+
+// Completing a shorter prefix would match unrelated names: "m" as "mp" sounds like Β.
+const MIN_COMPLETED_WORD_LENGTH = 3;
+
 const replaceLetters = (text, letterMap) =>
   text.replace(/[α-ω]/g, (letter) => letterMap.get(letter) ?? letter);
 
@@ -37,6 +43,17 @@ const transliterateWords = (words) => replaceLetters(` ${words.join(' ')}`, TRAN
 
 const toPhoneticText = (latinText) =>
   PHONETIC_RULES.reduce((text, [pattern, spelling]) => text.replace(pattern, spelling), latinText);
+
+// A word that is still being typed may end in half a digraph, which sounds unlike the whole.
+const createSearchTerm = (word) => {
+  const latin = transliterateWords([word]);
+  const isCompletable = word.length >= MIN_COMPLETED_WORD_LENGTH;
+  const endings = (isCompletable && DIGRAPH_ENDINGS[word.slice(-1)]) || [];
+  return { latin, phonetics: ['', ...endings].map((ending) => toPhoneticText(latin + ending)) };
+};
+
+const matchesTerm = ({ latinName, phoneticName }, { latin, phonetics }) =>
+  latinName.includes(latin) || phonetics.some((phonetic) => phoneticName.includes(phonetic));
 
 /**
  * @param {string} plate
@@ -68,18 +85,13 @@ export const createSearchKey = ({ name, vat, plate }) => {
  * @returns {(searchKey: SearchKey) => boolean}
  */
 export const createSearchPredicate = (query) => {
-  // The literal spelling is tested too, because half a digraph has another sound than the whole.
-  const terms = splitWords(query)
-    .map((word) => transliterateWords([word]))
-    .map((latin) => ({ latin, phonetic: toPhoneticText(latin) }));
+  const terms = splitWords(query).map(createSearchTerm);
   const vat = normalizeVat(query);
   const isVatQuery = /^\d+$/.test(vat);
   const plateKey = getPlateKey(query);
 
   return (key) =>
-    terms.every(
-      (term) => key.latinName.includes(term.latin) || key.phoneticName.includes(term.phonetic),
-    ) ||
+    terms.every((term) => matchesTerm(key, term)) ||
     (isVatQuery && key.vat.includes(vat)) ||
     key.plateKey.includes(plateKey);
 };

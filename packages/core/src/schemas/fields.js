@@ -8,7 +8,7 @@ const RULE_MESSAGES = {
   vatLength: 'VAT must be 9 digits',
   vatCheckDigit: 'VAT number has a wrong check digit',
   tooManyDecimals: 'Expected at most 3 decimals',
-  invalidCharacter: 'Text contains a control character or an unpaired surrogate',
+  invalidCharacter: 'Text contains a control character, a noncharacter or an unpaired surrogate',
   grossOutOfRange: `grossKg must be between ${LIMITS.minGrossKg} and ${LIMITS.maxGrossKg}`,
   netNotPositive: 'netKg must be greater than 0',
   duplicateId: 'Each id must be unique',
@@ -31,8 +31,8 @@ export const checkUniqueIds = createRefinement((records) =>
   new Set(records.map(({ id }) => id)).size === records.length ? null : 'duplicateId',
 );
 
-// PostgreSQL cannot store NUL, nor an unpaired surrogate in JSONB.
-const INVALID_CHARACTER_PATTERN = /[^\t\n\r\u0020-\ud7ff\ue000-\u{10ffff}]/u;
+// Excludes what XML 1.0 cannot carry, which covers what PostgreSQL cannot store in JSONB.
+const INVALID_CHARACTER_PATTERN = /[^\t\n\r\u0020-\ud7ff\ue000-\ufffd\u{10000}-\u{10ffff}]/u;
 
 /**
  * @param {number} maxLength
