@@ -21,7 +21,7 @@ import { createXmlWriter } from './writers/xml';
 /**
  * @typedef {object} ExportWriter
  * @property {(receipts: Receipt[]) => void} addReceipts Takes a batch that is not empty.
- * @property {(summary: ExportSummary) => Uint8Array | string} createContent
+ * @property {(summary: ExportSummary) => Uint8Array} createContent
  */
 
 const BATCH_SIZE = 50;
@@ -31,7 +31,7 @@ const FORMATS = {
   xlsx: {
     mimeType: 'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet',
     createWriter: createXlsxWriter,
-    batchProgress: 0.5,
+    batchProgress: 0.3,
   },
   csv: { mimeType: 'text/csv', createWriter: createCsvWriter, batchProgress: 0.95 },
   xml: { mimeType: 'application/xml', createWriter: createXmlWriter, batchProgress: 0.95 },
@@ -66,7 +66,7 @@ const loadBatch = async (ids, loadReceipts) => {
  * @param {{from: string, to: string}} request.range First and last day, as `YYYY-MM-DD`.
  * @param {'en' | 'el'} request.language Applies to XLSX and CSV.
  * @param {(fraction: number) => void} [request.onProgress]
- * @returns {Promise<{fileName: string, mimeType: string, content: Uint8Array | string}>}
+ * @returns {Promise<{fileName: string, mimeType: string, content: Uint8Array}>}
  */
 export const buildExport = async (request) => {
   const { format, receiptIds, loadReceipts, company, range, language, onProgress } = request;

@@ -3,6 +3,7 @@ import Papa from 'papaparse';
 
 import { getColumns } from '../columns';
 import { buildWeighingRows } from '../rows';
+import { createTextBuffer } from './textBuffer';
 
 const NEWLINE = '\r\n';
 const ISO_DATE_PATTERN = /^(\d{4})-(\d{2})-(\d{2})/;
@@ -23,6 +24,7 @@ export const createCsvWriter = (language) => {
   const { delimiter, dateReplacement } = CONVENTIONS[language];
   const decimalSeparator = getDecimalSeparator(language);
   const columns = getColumns('weighings', language);
+  const { appendText, buildFile } = createTextBuffer();
 
   const formatDate = (text) => text.replace(ISO_DATE_PATTERN, dateReplacement);
 
@@ -37,16 +39,17 @@ export const createCsvWriter = (language) => {
 
   const formatRow = (row) => columns.map((column) => formatValue(row[column.key], column));
 
-  const serializeRecords = (records) =>
-    Papa.unparse(records, { delimiter, newline: NEWLINE, escapeFormulae: FORMULA_PATTERN });
-
-  const chunks = [Papa.BYTE_ORDER_MARK + serializeRecords([columns.map(({ header }) => header)])];
-
-  const addReceipts = (receipts) => {
-    chunks.push(serializeRecords(receipts.flatMap(buildWeighingRows).map(formatRow)));
+  const serializeRecords = (records) => {
+    const options = { delimiter, newline: NEWLINE, escapeFormulae: FORMULA_PATTERN };
+    return Papa.unparse(records, options) + NEWLINE;
   };
 
-  const createContent = () => [...chunks, ''].join(NEWLINE);
+  const addReceipts = (receipts) => {
+    appendText(serializeRecords(receipts.flatMap(buildWeighingRows).map(formatRow)));
+  };
+
+  const createContent = () =>
+    buildFile(Papa.BYTE_ORDER_MARK + serializeRecords([columns.map(({ header }) => header)]), '');
 
   return { addReceipts, createContent };
 };

@@ -1,16 +1,19 @@
 import { buildWeighingRows } from '../rows';
+import { createTextBuffer } from './textBuffer';
 
 /** @returns {import('../buildExport').ExportWriter} A writer that puts each weighing on a line. */
 export const createJsonWriter = () => {
-  const chunks = [];
+  const { appendText, buildFile } = createTextBuffer();
+  let batchSeparator = '\n';
 
   const addReceipts = (receipts) => {
     const lines = receipts.flatMap(buildWeighingRows).map((row) => JSON.stringify(row));
-    chunks.push(chunks.length === 0 ? '\n' : ',\n', lines.join(',\n'));
+    appendText(batchSeparator + lines.join(',\n'));
+    batchSeparator = ',\n';
   };
 
   const createContent = (summary) =>
-    [`{"summary":${JSON.stringify(summary)},\n"weighings":[`, ...chunks, '\n]}\n'].join('');
+    buildFile(`{"summary":${JSON.stringify(summary)},\n"weighings":[`, '\n]}\n');
 
   return { addReceipts, createContent };
 };

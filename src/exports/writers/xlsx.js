@@ -5,6 +5,9 @@ import { createProducerTotals } from '../producerTotals';
 import { buildCorrectionRows, buildReceiptRow, buildWeighingRows } from '../rows';
 import { createSheetBuilder } from './xlsxSheet';
 
+// Compression adds half to the write time, so it starts where a file would be too large to email.
+const MAX_UNCOMPRESSED_ROW_COUNT = 10_000;
+
 const SHEET_NAMES = {
   weighings: { en: 'Weighings', el: 'Ζυγίσεις' },
   receipts: { en: 'Receipts', el: 'Παραλαβές' },
@@ -21,7 +24,7 @@ export const createXlsxWriter = (language) => {
   const sheets = Object.fromEntries(
     Object.keys(SHEET_NAMES).map((tableName) => [
       tableName,
-      createSheetBuilder(getColumns(tableName, language), language),
+      createSheetBuilder(getColumns(tableName, language)),
     ]),
   );
 
@@ -35,14 +38,15 @@ export const createXlsxWriter = (language) => {
     }
   };
 
-  const createContent = () => {
+  const createContent = ({ rowCount }) => {
     producerTotals.getRows().forEach(sheets.producers.addRow);
     const workbook = utils.book_new();
     for (const [tableName, { buildSheet }] of Object.entries(sheets)) {
       utils.book_append_sheet(workbook, buildSheet(), SHEET_NAMES[tableName][language]);
     }
+    const compression = rowCount > MAX_UNCOMPRESSED_ROW_COUNT;
     // Without Node's Buffer, "buffer" gives a Uint8Array; "array" would detour through a string.
-    return write(workbook, { bookType: 'xlsx', type: 'buffer', bookSST: true });
+    return write(workbook, { bookType: 'xlsx', type: 'buffer', bookSST: true, compression });
   };
 
   return { addReceipts, createContent };

@@ -2,7 +2,10 @@ import { utils } from 'xlsx';
 
 const MS_PER_DAY = 86_400_000;
 const UNIX_EPOCH_SERIAL = 25_569;
-const DATE_FORMATS = { en: 'yyyy-mm-dd', el: 'dd/mm/yyyy' };
+
+// Built-in formats, which Excel shows in the user's regional order. The library gives a custom
+// format a reserved id, and other programs then read the date as a number.
+const DATE_FORMATS = { date: 'm/d/yy', time: 'h:mm', dateTime: 'm/d/yy h:mm' };
 
 // Widths are in characters.
 const MIN_COLUMN_WIDTHS = { text: 0, enum: 0, number: 9, date: 10, time: 5, dateTime: 16 };
@@ -16,16 +19,16 @@ const toSerialDate = (localDateTime) =>
 // Excel reads `_x0041_` as "A" unless its first underscore is escaped.
 const escapeText = (text) => text.replace(/_(?=x[\da-f]{4}_)/gi, '_x005F_');
 
-const createCell = (value, { type, labels }, dateFormat) => {
+const createCell = (value, { type, labels }) => {
   switch (type) {
     case 'number':
       return { t: 'n', v: value };
     case 'date':
-      return { t: 'n', v: toSerialDate(`${value}T00:00:00`), z: dateFormat };
+      return { t: 'n', v: toSerialDate(`${value}T00:00:00`), z: DATE_FORMATS.date };
     case 'time':
-      return { t: 'n', v: Date.parse(`1970-01-01T${value}Z`) / MS_PER_DAY, z: 'hh:mm' };
+      return { t: 'n', v: Date.parse(`1970-01-01T${value}Z`) / MS_PER_DAY, z: DATE_FORMATS.time };
     case 'dateTime':
-      return { t: 'n', v: toSerialDate(value.slice(0, 19)), z: `${dateFormat} hh:mm` };
+      return { t: 'n', v: toSerialDate(value.slice(0, 19)), z: DATE_FORMATS.dateTime };
     case 'enum':
       return { t: 's', v: labels[value] };
     default:
@@ -34,14 +37,14 @@ const createCell = (value, { type, labels }, dateFormat) => {
 };
 
 // Equal values in a column share one cell object, which saves most of a sheet's memory.
-const createCellCache = (column, dateFormat) => {
+const createCellCache = (column) => {
   const cells = new Map();
   let width = Math.max(column.header.length, MIN_COLUMN_WIDTHS[column.type]);
 
   const getCell = (row) => {
     const value = row[column.key];
     if (value !== null && !cells.has(value)) {
-      const cell = createCell(value, column, dateFormat);
+      const cell = createCell(value, column);
       cells.set(value, cell);
       if (cell.t === 's') width = Math.max(width, cell.v.length);
     }
@@ -55,11 +58,10 @@ const createCellCache = (column, dateFormat) => {
 
 /**
  * @param {import('../columns').Column[]} columns
- * @param {'en' | 'el'} language
  * @returns {{addRow: (row: import('../rows').Row) => void, buildSheet: () => import('xlsx').WorkSheet}}
  */
-export const createSheetBuilder = (columns, language) => {
-  const cellCaches = columns.map((column) => createCellCache(column, DATE_FORMATS[language]));
+export const createSheetBuilder = (columns) => {
+  const cellCaches = columns.map(createCellCache);
   const cellRows = [columns.map(({ header }) => header)];
 
   const addRow = (row) => {
