@@ -2,6 +2,8 @@ import { randomUUID } from 'node:crypto';
 
 import { getVatErrorCode, receiptInputSchema } from '@kantari/core';
 
+import * as coreBuilders from '../../packages/core/test/builders.js';
+
 /**
  * @param {number} serial From 1 to 99,999,999.
  * @returns {string} The valid VAT number whose first eight digits are `serial`.
@@ -68,45 +70,35 @@ export const buildReceiptInput = ({
   weighings = [{}],
   ...overrides
 }) =>
-  receiptInputSchema.parse({
-    id: randomUUID(),
-    provisionalNumber: `ZZZ-${issuedAt.slice(0, 4)}-0001`,
-    producerId: producer.id,
-    productId: product.id,
-    sizeId: size.id,
-    operatorUid: operator.uid,
-    transporter: 'producer',
-    transportPlate: producer.plate,
-    expectedKg: null,
-    note: null,
-    createdAt: issuedAt,
-    issuedAt,
-    snapshot: {
-      company,
-      producer,
-      product,
-      size,
-      tolerancePct: product.tolerancePct ?? company.defaultTolerancePct,
-    },
-    weighings: weighings.map((weighing) => ({
-      id: randomUUID(),
-      grossKg: 420,
-      crates: 10,
-      crateWeightKg: size.crateWeightKg,
-      containerTareKg: 0,
-      photoChecksum: null,
-      readKg: null,
-      readConfidence: null,
-      readState: 'manual',
-      isReadingReplaced: false,
-      confirmedAt: issuedAt,
-      ...weighing,
-    })),
-    ...overrides,
-  });
+  receiptInputSchema.parse(
+    coreBuilders.buildReceiptInput({
+      provisionalNumber: `ZZZ-${issuedAt.slice(0, 4)}-0001`,
+      producerId: producer.id,
+      productId: product.id,
+      sizeId: size.id,
+      operatorUid: operator.uid,
+      transportPlate: producer.plate,
+      createdAt: issuedAt,
+      issuedAt,
+      snapshot: {
+        company,
+        producer,
+        product,
+        size,
+        tolerancePct: product.tolerancePct ?? company.defaultTolerancePct,
+      },
+      weighings: weighings.map((weighing) => ({
+        grossKg: 420,
+        crateWeightKg: size.crateWeightKg,
+        confirmedAt: issuedAt,
+        ...weighing,
+      })),
+      ...overrides,
+    }),
+  );
 
 /**
- * Corrects the first bin's net weight to `newKg`, or voids the receipt when `kind` is `void`.
+ * Sets the net weight of `weighingId`, or of the first bin, to `newKg`. `kind: 'void'` voids.
  * @param {object} receipt
  * @param {object} overrides
  * @returns {object} A body for `POST /corrections`.
@@ -114,17 +106,8 @@ export const buildReceiptInput = ({
 export const buildCorrectionInput = (receipt, overrides) => {
   const weighing =
     receipt.weighings.find(({ id }) => id === overrides.weighingId) ?? receipt.weighings[0];
-  return {
-    id: randomUUID(),
-    receiptId: receipt.id,
-    kind: 'weighing',
-    weighingId: weighing.id,
-    crates: weighing.crates,
-    crateWeightKg: weighing.crateWeightKg,
-    containerTareKg: weighing.containerTareKg,
-    reason: 'Typed the wrong digit',
-    byUid: receipt.operatorUid,
-    at: receipt.issuedAt,
-    ...overrides,
-  };
+  return coreBuilders.buildCorrectionInput(
+    { ...receipt, weighings: [weighing] },
+    { reason: 'Typed the wrong digit', at: receipt.issuedAt, ...overrides },
+  );
 };

@@ -17,6 +17,7 @@ export const createState = (clock) => ({
   users: new Map(),
   notices: new Map(),
   sessions: new Map(),
+  loginFailures: new Map(),
   devicePrefixes: new Map(),
   photos: new Map(),
   counters: new Map(),

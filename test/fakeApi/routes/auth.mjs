@@ -14,6 +14,8 @@ import { getTimestamp } from '../state.mjs';
 
 // Prefixes are K7A, K7B and so on, in the order of each device's first sign-in.
 const FIRST_DEVICE_PREFIX = parseInt('K7A', 36);
+const MAX_LOGIN_FAILURE_COUNT = 10;
+const LOGIN_FAILURE_WINDOW_MS = 15 * 60 * 1000;
 
 const isDisabled = (state, user) => !user.active || state.isAccessRevoked;
 
@@ -62,18 +64,12 @@ const recordNotice = (state, user, { deviceName, devicePrefix }, pendingCount) =
   const existingNotice = [...state.notices.values()].find(
     (notice) => notice.uid === uid && notice.devicePrefix === devicePrefix,
   );
-  const { id, createdAt } = existingNotice ?? { id: randomUUID(), createdAt: getTimestamp(state) };
-  state.notices.set(id, {
-    id,
-    uid,
-    companyId,
-    userName,
-    deviceName,
-    devicePrefix,
-    pendingCount,
-    createdAt,
-  });
-  if (existingNotice) return;
+  if (existingNotice) {
+    existingNotice.pendingCount = pendingCount;
+    return;
+  }
+  const notice = { id: randomUUID(), userName, deviceName, devicePrefix, pendingCount };
+  state.notices.set(notice.id, { ...notice, uid, companyId, createdAt: getTimestamp(state) });
   for (const admin of state.users.values()) {
     if (admin.companyId === companyId && admin.role === 'admin' && admin.active) {
       state.sentEmails.push({ kind: 'notice', to: admin.email, userName, pendingCount });
@@ -95,9 +91,22 @@ export const authenticateRequest = (state, { token, pendingCount }) => {
   throw createRevokedError(user);
 };
 
-const checkCredentials = (state, user, isSecretValid) => {
-  if (!isSecretValid) throw new ApiError(401, 'invalid_credentials', 'Wrong email or password');
+const verifyUser = (state, email, isSecretValid) => {
+  const now = state.clock.now();
+  const failureTimes = (state.loginFailures.get(email) ?? []).filter(
+    (time) => now - time < LOGIN_FAILURE_WINDOW_MS,
+  );
+  if (failureTimes.length >= MAX_LOGIN_FAILURE_COUNT) {
+    throw new ApiError(429, 'too_many_attempts', `${MAX_LOGIN_FAILURE_COUNT} failed sign-ins`);
+  }
+  const user = findUserByEmail(state, email);
+  if (!user || !isSecretValid(user)) {
+    state.loginFailures.set(email, [...failureTimes, now]);
+    throw new ApiError(401, 'invalid_credentials', 'Wrong email or password');
+  }
+  state.loginFailures.delete(email);
   if (isDisabled(state, user)) throw createRevokedError(user);
+  return user;
 };
 
 /** @type {Record<string, import('../router.mjs').Route>} */
@@ -105,8 +114,9 @@ export const authRoutes = {
   'POST /auth/login': {
     inputSchema: loginInputSchema,
     handle: (state, { input }) => {
-      const user = findUserByEmail(state, input.email);
-      checkCredentials(state, user, [user?.password, user?.code].includes(input.password));
+      const user = verifyUser(state, input.email, ({ password, code }) =>
+        [password, code].includes(input.password),
+      );
       if (input.password === user.code) {
         throw new ApiError(428, 'password_required', 'password is a one-time code');
       }
@@ -117,8 +127,7 @@ export const authRoutes = {
   'POST /auth/activate': {
     inputSchema: activationInputSchema,
     handle: (state, { input }) => {
-      const user = findUserByEmail(state, input.email);
-      checkCredentials(state, user, input.code === user?.code);
+      const user = verifyUser(state, input.email, ({ code }) => code === input.code);
       Object.assign(user, { password: input.newPassword, code: null, isInvitationPending: false });
       return createSession(state, user, input);
     },

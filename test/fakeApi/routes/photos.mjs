@@ -13,6 +13,7 @@ const getPhoto = (state, companyId, checksum) => {
   return photo;
 };
 
+/** @type {import('../router.mjs').Route['handle']} */
 const uploadPhoto = (state, { file, companyId }) => {
   const { bytes } = file;
   if (bytes.length > LIMITS.maxPhotoBytes) {
@@ -33,6 +34,7 @@ const uploadPhoto = (state, { file, companyId }) => {
   return { checksum, photoUrl: `/photos/${checksum}` };
 };
 
+/** @type {import('../router.mjs').Route['handle']} */
 const readPhoto = (state, { input, companyId }) => {
   getPhoto(state, companyId, input.checksum);
   const reading = state.queuedReadings.shift() ?? REFUSAL;

@@ -27,17 +27,15 @@ export const getCanonicalProducer = (state, companyId, id) => {
 /**
  * @param {State} state
  * @param {object} producer A producer for whom a receipt has arrived.
+ * @returns {object} The live producer. A deleted one is restored as archived, or becomes an alias
+ *   if its VAT number was added again.
  */
-export const restoreIfDeleted = (state, producer) => {
-  if (producer.deleted) saveProducer(state, { ...producer, deleted: false, archived: true });
-};
-
-// A late receipt for a deleted producer belongs to the producer who has that VAT number now.
-const aliasDeletedProducers = (state, { id, companyId, vat }) => {
-  for (const producer of listRows(state, 'producers', companyId)) {
-    if (producer.deleted && producer.vat === vat)
-      saveProducer(state, { ...producer, aliasOfId: id });
-  }
+export const restoreProducer = (state, producer) => {
+  if (!producer.deleted) return producer;
+  const successor = findLiveProducer(state, producer.companyId, producer.vat);
+  if (!successor) return saveProducer(state, { ...producer, deleted: false, archived: true });
+  saveProducer(state, { ...producer, deleted: false, aliasOfId: successor.id });
+  return successor;
 };
 
 const createProducer = (state, companyId, { id, fields }) => {
@@ -45,12 +43,10 @@ const createProducer = (state, companyId, { id, fields }) => {
   if (state.producers.has(id)) return;
   const canonical = findLiveProducer(state, companyId, fields.vat);
   const flags = { archived: false, deleted: false, aliasOfId: canonical?.id ?? null };
-  const producer = saveProducer(state, { id, companyId, ...fields, ...flags });
+  saveProducer(state, { id, companyId, ...fields, ...flags });
   if (canonical) {
     const missingEntries = Object.entries(fields).filter(([name]) => !canonical[name]);
     saveProducer(state, { ...canonical, ...Object.fromEntries(missingEntries) });
-  } else {
-    aliasDeletedProducers(state, producer);
   }
 };
 

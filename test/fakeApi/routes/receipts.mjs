@@ -17,7 +17,7 @@ import {
 import { ApiError } from '../errors.mjs';
 import { scheduleEmail } from '../receiptEmails.mjs';
 import { checkIdAvailable, getRow, getTimestamp, incrementCounter, saveRow } from '../state.mjs';
-import { getCanonicalProducer, restoreIfDeleted } from './producers.mjs';
+import { getCanonicalProducer, restoreProducer } from './producers.mjs';
 
 const isReplay = (state, input) => {
   if (!state.inputsById.has(input.id)) return false;
@@ -36,12 +36,11 @@ const issueReceipt = (state, { input, user, companyId }) => {
   const product = getRow(state, 'products', companyId, input.productId);
   const author = getRow(state, 'users', companyId, input.operatorUid);
   const receipt = createReceipt(input, author.displayName);
-  restoreIfDeleted(state, producer);
   recordInput(state, input);
   return scheduleEmail(state, {
     ...receipt,
     companyId,
-    producerId: producer.id,
+    producerId: restoreProducer(state, producer).id,
     productId: product.id,
     number: incrementCounter(state, `${companyId}/${receipt.year}`),
     receivedAt: getTimestamp(state),

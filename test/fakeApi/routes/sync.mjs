@@ -3,6 +3,11 @@ import { syncPageSchema, versionSchema } from '@kantari/core';
 import { parseInput } from '../errors.mjs';
 import { getCompanyVersion, getTimestamp, listRows } from '../state.mjs';
 
+const PAGE_PRODUCER_COUNT = 500;
+
+const getLimitVersion = (rows, limit) => (rows.length > limit ? rows[limit - 1].version : Infinity);
+
+/** @type {import('../router.mjs').Route['handle']} */
 const getSyncPage = (state, { query, user, companyId }) => {
   const since = parseInput(versionSchema, Number(query.since ?? 0));
   const listChanges = (table, until) =>
@@ -11,17 +16,21 @@ const getSyncPage = (state, { query, user, companyId }) => {
       .sort((first, second) => first.version - second.version);
 
   const changedReceipts = listChanges('receipts', Infinity);
-  const receipts = changedReceipts.slice(0, state.syncPageSize);
-  const remainingReceiptCount = changedReceipts.length - receipts.length;
-  const hasMore = remainingReceiptCount > 0;
-  const cursor = hasMore ? receipts.at(-1).version : getCompanyVersion(state, companyId);
+  const companyVersion = getCompanyVersion(state, companyId);
+  const cursor = Math.min(
+    companyVersion,
+    getLimitVersion(changedReceipts, state.syncPageSize),
+    getLimitVersion(listChanges('producers', Infinity), PAGE_PRODUCER_COUNT),
+  );
+  const receipts = changedReceipts.filter(({ version }) => version <= cursor);
+  const notices = listRows(state, 'notices', companyId).filter(({ isDismissed }) => !isDismissed);
   return {
     cursor,
-    hasMore,
-    remainingReceiptCount,
+    hasMore: cursor < companyVersion,
+    remainingReceiptCount: changedReceipts.length - receipts.length,
     serverTime: getTimestamp(state),
     user,
-    notices: user.role === 'admin' ? listRows(state, 'notices', companyId) : [],
+    notices: user.role === 'admin' ? notices : [],
     company: listChanges('companies', cursor)[0] ?? null,
     products: listChanges('products', cursor),
     producers: listChanges('producers', cursor),

@@ -1,0 +1,12 @@
+import openApiDocument from '../../server/openapi.json';
+import { ROUTE_NAMES } from '../fakeApi/router.mjs';
+
+it("has the same routes in the fake API as in the server's OpenAPI document", () => {
+  const serverRoutes = Object.entries(openApiDocument.paths).flatMap(([path, operations]) =>
+    Object.keys(operations).map(
+      (method) => `${method.toUpperCase()} ${path.replace(/\{(\w+)\}/g, ':$1')}`,
+    ),
+  );
+
+  expect(ROUTE_NAMES.toSorted()).toEqual(serverRoutes.toSorted());
+});
