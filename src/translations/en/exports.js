@@ -1,1 +1,27 @@
-export default {};
+export default {
+  title: 'Export',
+  period: 'Period',
+  periods: { today: 'Today', lastMonth: 'Last month', season: 'Season' },
+  format: 'Format',
+  formats: { xlsx: 'For Excel', csv: 'A row per bin', xml: 'For an ERP', json: 'For an ERP' },
+  receipts: 'Receipts',
+  voidReceipts: 'Void, at 0 kg',
+  weighings: 'Weighings',
+  netWeight: 'Net weight',
+  lastSynced: 'Last synced',
+  emptyRange: 'No receipt was issued in this period. Choose other dates.',
+  nothingExported: 'There is nothing to export for these dates.',
+  nothingOnPhone: 'Could not sync, and this phone has no receipts for these dates.',
+  unsentReceipts: {
+    one: '%{count} receipt has not reached the server. It is exported with its provisional number.',
+    other:
+      '%{count} receipts have not reached the server. They are exported with their provisional numbers.',
+  },
+  submit: 'Export and share',
+  syncing: 'Getting the latest receipts…',
+  building: 'Building the file…',
+  syncFailedTitle: 'Could not sync',
+  syncFailedMessage:
+    'This phone last synced on %{dateTime}. Receipts and corrections made on other phones since then will be missing from the file.',
+  exportAnyway: 'Export anyway',
+};

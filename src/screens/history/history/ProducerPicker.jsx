@@ -1,0 +1,64 @@
+import { useDeferredValue, useMemo, useState } from 'react';
+import { View } from 'react-native';
+import { useSelector } from 'react-redux';
+
+import { AppText, MenuRow, SearchField } from '../../../components';
+import { searchProducers, selectProducers } from '../../../redux/selectors/producers';
+import { useTranslation } from '../../../translations';
+import ProducerRow from '../../weighing/steps/ProducerRow';
+
+// A sheet's content is not virtualised.
+const MAX_ROW_COUNT = 20;
+
+/**
+ * Finds a producer by name, VAT number or plate. Archived producers have receipts, so they count.
+ * @param {{onSelect: (producerId: string | null) => void}} props
+ * @returns {import('react').ReactNode}
+ */
+const ProducerPicker = ({ onSelect }) => {
+  const { t } = useTranslation();
+  const producers = useSelector(selectProducers);
+  const [query, setQuery] = useState('');
+  const listQuery = useDeferredValue(query);
+  const matches = useMemo(
+    () => (listQuery ? searchProducers(producers, listQuery) : producers),
+    [producers, listQuery],
+  );
+  const unlistedCount = matches.length - MAX_ROW_COUNT;
+
+  return (
+    // The minimum height keeps the search field still while the list shrinks.
+    <View className="min-h-screen">
+      <SearchField
+        outlined
+        autoFocus
+        label={t('weighing.searchProducers')}
+        value={query}
+        onChangeText={setQuery}
+      />
+      {listQuery === '' && (
+        <MenuRow
+          icon="account-group-outline"
+          title={t('history.allProducers')}
+          inset={false}
+          chevron={false}
+          onPress={() => onSelect(null)}
+        />
+      )}
+      {matches.slice(0, MAX_ROW_COUNT).map((producer) => (
+        <ProducerRow
+          key={producer.id}
+          producer={producer}
+          inset={false}
+          onPress={() => onSelect(producer.id)}
+        />
+      ))}
+      <AppText color="textSecondary" className="pt-4 text-center">
+        {matches.length === 0 && t('history.noProducerMatches')}
+        {unlistedCount > 0 && t('history.moreProducers', { count: unlistedCount })}
+      </AppText>
+    </View>
+  );
+};
+
+export default ProducerPicker;

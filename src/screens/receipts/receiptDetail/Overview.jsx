@@ -1,0 +1,56 @@
+import { View } from 'react-native';
+
+import { AppText, Avatar, Icon, RowText, StatusChip } from '../../../components';
+import { useFormat, useTranslation } from '../../../translations';
+import { STYLES_BY_REASON } from '../shared/reasonChips';
+
+const getStatusChip = (t, { formatDate, formatDayMonth, formatTime }, receipt) => {
+  const { status, sentAt, issuedAt } = receipt;
+  const label = t(`common.statuses.${status}`);
+  if (status === 'issued') return { label, icon: 'file-check-outline' };
+  if (status === 'send_failed') return { label, ...STYLES_BY_REASON.send_failed };
+  const isSameDay = formatDate(sentAt) === formatDate(issuedAt);
+  const sendTime = isSameDay ? formatTime(sentAt) : formatDayMonth(sentAt);
+  return { label: `${label} ${sendTime}`, tone: 'success' };
+};
+
+/**
+ * The producer, the product, the net total and the send status.
+ * @param {{receipt: import('@kantari/core').Receipt, isJustIssued: boolean}} props
+ * @returns {import('react').ReactNode}
+ */
+const Overview = ({ receipt, isJustIssued }) => {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { producer, product, size } = receipt.snapshot;
+
+  return (
+    <>
+      {isJustIssued && (
+        <View className="flex-row items-center gap-3.5 bg-successSurface px-5 py-3">
+          <View className="h-12 w-12 items-center justify-center rounded-full bg-success">
+            <Icon name="check-bold" color="white" size={28} />
+          </View>
+          <AppText role="heading" variant="heading" color="success" className="flex-1">
+            {t('receipt.issued')}
+          </AppText>
+        </View>
+      )}
+      <View className="flex-row items-center gap-3.5 px-5 py-4">
+        <Avatar name={producer.name} />
+        <RowText
+          title={producer.name}
+          detail={size ? `${product.name} · ${size.label}` : product.name}
+        />
+        <View className="max-w-[50%] items-end gap-1">
+          <AppText variant="title" tabular className="text-right">
+            {format.formatKg(receipt.netTotalKg)}
+          </AppText>
+          <StatusChip {...getStatusChip(t, format, receipt)} />
+        </View>
+      </View>
+    </>
+  );
+};
+
+export default Overview;

@@ -1,0 +1,40 @@
+import { View } from 'react-native';
+
+import { AppText, RowText, StatusChip } from '../../../components';
+import { useFormat, useTranslation } from '../../../translations';
+import BlockedRecord from '../blockedRecord';
+import { describeDelay, describeItems } from './controller';
+
+/**
+ * @param {object} props
+ * @param {import('../../../redux/selectors/sync').PendingRecord} props.record
+ * @param {import('./controller').SheetStatus} props.status
+ * @param {() => void} props.onNavigate
+ * @returns {import('react').ReactNode}
+ */
+const PendingRecordRow = ({ record, status, onNavigate }) => {
+  const { t } = useTranslation();
+  const delay = describeDelay(t, useFormat(), record, status);
+  const { blockedItem, producerName } = record;
+
+  return (
+    <View className="gap-1.5 border-b border-divider py-3">
+      <View className="flex-row items-center gap-3">
+        <RowText title={producerName} detail={describeItems(t, record)} />
+        {blockedItem ? (
+          <StatusChip tone="danger" label={t('sync.blocked')} />
+        ) : (
+          <StatusChip icon="clock-outline" label={t('sync.waiting')} />
+        )}
+      </View>
+      {delay ? (
+        <AppText variant="detail" color="warning">
+          {delay}
+        </AppText>
+      ) : null}
+      {blockedItem ? <BlockedRecord item={blockedItem} onNavigate={onNavigate} /> : null}
+    </View>
+  );
+};
+
+export default PendingRecordRow;
