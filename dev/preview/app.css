@@ -23,3 +23,11 @@ textarea,
 select {
   outline: none;
 }
+
+/* The first load waits while Vite compiles the app. */
+#root:empty::before {
+  content: 'Loading…';
+  margin: auto;
+  color: #33617c;
+  font: 15px Manrope-Medium;
+}

@@ -1,10 +1,10 @@
 import { createRoot } from 'react-dom/client';
 
+import '../../global.css';
 import App from '../../src/App';
 import { SystemBars } from './frame/SystemBars';
 import { adapters } from './standIns';
 import { setAirplaneMode } from './standIns/airplaneMode';
-import './app.css';
 
 // Outside the phone frame there is no switch, so the console and the tests call this function.
 window.setAirplaneMode = setAirplaneMode;

@@ -22,7 +22,7 @@ const drawPages = async (uri, container, signal) => {
       canvas.height = viewport.height;
       canvas.role = 'img';
       canvas.ariaLabel = `PDF page ${pageNumber} of ${pdf.numPages}`;
-      await page.render({ canvas, viewport }).promise;
+      await page.render({ canvasContext: canvas.getContext('2d'), viewport }).promise;
       if (signal.aborted) return;
       container.append(canvas);
     }
