@@ -7,7 +7,7 @@ const COLUMN_GAP = 10;
 const FRAME_WIDTH = (PAGE.contentWidth - (COLUMN_COUNT - 1) * COLUMN_GAP) / COLUMN_COUNT;
 const MIN_FRAME_HEIGHT = 56;
 // Four rows fit on a page.
-const MAX_FRAME_HEIGHT = 150;
+const MAX_FRAME_HEIGHT = 144;
 
 const createFrame = ({ wording, createText }, weighing, image, minHeight) => {
   if (image) {
