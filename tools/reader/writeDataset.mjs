@@ -1,12 +1,12 @@
 // Writes training shards. A shard is a sequence of records: RGB bytes, then float32 targets.
-import { mkdir, readdir, rename, writeFile } from 'node:fs/promises';
+import { mkdir, rename, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { parseArgs } from 'node:util';
 
-import { loadImage } from '@napi-rs/canvas';
 import sharp from 'sharp';
 
 import { generateDetectorSample } from './dataset/detectorSample.mjs';
+import { loadBackgrounds } from './dataset/loadBackgrounds.mjs';
 import { generateRecognizerSample } from './dataset/recognizerSample.mjs';
 import { createRandom } from './scene/random.mjs';
 
@@ -32,10 +32,7 @@ if (!generateSample || !options.backgrounds || !options.output || !options.seed)
 
 sharp.concurrency(1);
 sharp.cache(false);
-const backgroundNames = (await readdir(options.backgrounds)).sort();
-const backgrounds = await Promise.all(
-  backgroundNames.map((name) => loadImage(path.join(options.backgrounds, name))),
-);
+const backgrounds = await loadBackgrounds(options.backgrounds);
 
 const generateRecord = async (index) => {
   const random = createRandom(`${networkName} ${options.seed} ${index}`);

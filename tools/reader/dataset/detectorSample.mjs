@@ -6,7 +6,7 @@ import {
   DETECTOR_UNIT,
 } from '../../../server/src/reading/engine/modelFormat.js';
 import { sampleRegion } from '../../../server/src/reading/engine/sampleRegion.js';
-import { pickDevice } from '../scene/device.mjs';
+import { pickDevice } from '../scene/deviceLayout.mjs';
 import { renderScene } from '../scene/renderScene.mjs';
 
 const TILE_SIZE = { width: 160, height: 96 };
@@ -55,14 +55,14 @@ const encodeTarget = (rows) => {
  * @returns {Promise<{ pixels: Uint8Array, target: Float32Array }>}
  */
 export const generateDetectorSample = async (random, backgrounds) => {
-  const device = random.chance(0.85) ? { ...pickDevice(random), isOn: random.chance(0.96) } : null;
+  const device = random.chance(0.78) ? { ...pickDevice(random), isOn: random.chance(0.96) } : null;
   const { min, max } = DETECTOR_HEIGHT_RANGE;
   // Oversized digits are negatives: a coarser pyramid level finds them whole.
   const height = random.chance(0.07)
     ? random.logUniform(max * 1.4, max * 6)
     : random.logUniform(min, max);
   const rowWidth = (device?.rows[0].width ?? 3) * height;
-  const isTightFrame = height > 12 && height <= max && random.chance(0.14);
+  const isTightFrame = height > 12 && height <= max && random.chance(device ? 0.12 : 0.3);
   const size = isTightFrame
     ? {
         width: Math.ceil(rowWidth + height * random.logUniform(0.15, 2)),
@@ -76,11 +76,14 @@ export const generateDetectorSample = async (random, backgrounds) => {
     angle: !isTightFrame && random.chance(0.3) ? random.uniform(-0.55, 0.55) : random.normal(0.05),
     shear: random.normal(0.08),
   };
-  const clutter = Array.from({ length: random.integer(1, device ? 3 : 7) }, () => ({
-    x: random.uniform(0, size.width),
-    y: random.uniform(0, size.height),
-    size: random.logUniform(5, 30),
-  }));
+  const clutter = Array.from(
+    { length: device ? random.integer(1, 3) : random.integer(0, 6) },
+    () => ({
+      x: random.uniform(0, size.width),
+      y: random.uniform(0, size.height),
+      size: random.logUniform(4, 30),
+    }),
+  );
   const image = await renderScene({ random, backgrounds, size, pose, clutter, device });
 
   const left = Math.round((TILE_SIZE.width - size.width) / 2);

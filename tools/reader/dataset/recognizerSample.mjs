@@ -6,9 +6,8 @@ import {
   getCropRegion,
 } from '../../../server/src/reading/engine/modelFormat.js';
 import { sampleRegion } from '../../../server/src/reading/engine/sampleRegion.js';
-import { pickDevice } from '../scene/device.mjs';
+import { pickDevice } from '../scene/deviceLayout.mjs';
 import { renderScene } from '../scene/renderScene.mjs';
-import { toLabel } from '../scene/row.mjs';
 
 const MAX_LABEL_LENGTH = 10;
 
@@ -38,7 +37,7 @@ const pickSubject = (random) => {
   const device = pickDevice(random);
   const [row] = device.rows;
   const proposal = pickProposal(random, row.width);
-  if (random.chance(0.1)) return { device: null, proposal, label: '' };
+  if (random.chance(0.11)) return { device: null, proposal, label: '' };
   if (random.chance(0.025)) {
     const x = random.pick([0, device.bounds.left, device.bounds.right]);
     return { device: { ...device, isOn: false }, proposal: { ...proposal, x }, label: '' };
@@ -54,6 +53,20 @@ const pickSubject = (random) => {
     };
     return { device, proposal: fragment, label: '' };
   }
+  if (random.chance(0.012)) {
+    const height = random.uniform(3.5, 8);
+    const housing = {
+      ...proposal,
+      y: random.normal(1),
+      width: height * random.uniform(0.5, 2),
+      height,
+    };
+    return { device, proposal: housing, label: '' };
+  }
+  // Upside down, 52.5 looks like 525 with a stray mark, so such a row must be rejected.
+  if (/\.\d|[347]/.test(row.text) && random.chance(0.015)) {
+    return { device, proposal: { ...proposal, angle: proposal.angle + Math.PI }, label: '' };
+  }
   return { device, proposal, label: toLabel(row.text) };
 };
 
@@ -65,8 +78,9 @@ const pickSubject = (random) => {
  */
 export const generateRecognizerSample = async (random, backgrounds) => {
   const { device, proposal, label } = pickSubject(random);
-  const digitHeight = random.chance(0.3) ? random.uniform(14, 24) : random.uniform(24, 42);
-  const isTightFrame = label !== '' && random.chance(0.08);
+  const proposalHeight = random.chance(0.25) ? random.uniform(14, 24) : random.uniform(24, 44);
+  const digitHeight = proposalHeight / Math.max(1, proposal.height);
+  const isTightFrame = device ? label !== '' && random.chance(0.07) : random.chance(0.2);
   const angle = random.normal(isTightFrame ? 0.01 : 0.04);
   const crop = getCropRegion({
     width: proposal.width * digitHeight,
@@ -76,7 +90,9 @@ export const generateRecognizerSample = async (random, backgrounds) => {
   const tilt = Math.abs(Math.sin(crop.angle));
   const size = isTightFrame
     ? {
-        width: Math.ceil((device.rows[0].width + random.uniform(0.2, 0.8)) * digitHeight),
+        width: Math.ceil(
+          ((device?.rows[0] ?? proposal).width + random.uniform(0.2, 0.8)) * digitHeight,
+        ),
         height: Math.ceil(random.uniform(1.2, 1.5) * digitHeight),
       }
     : {
@@ -88,7 +104,7 @@ export const generateRecognizerSample = async (random, backgrounds) => {
   const offset = [proposal.x * digitHeight, proposal.y * digitHeight];
   const rowCentre = isTightFrame ? centre : toImagePoint(centre, -offset[0], -offset[1]);
   const pose = { ...rowCentre, angle, height: digitHeight, shear: random.normal(0.07) };
-  const clutterCount = device ? 0 : random.pick([0, 1, 1, 1, 1, 2]);
+  const clutterCount = device ? 0 : random.pick([0, 0, 1, 1, 1, 1, 1, 2]);
   const clutter = Array.from({ length: clutterCount }, () => ({
     ...rowCentre,
     size: digitHeight * random.logUniform(0.6, 1.2),

@@ -40,15 +40,19 @@ const pickEmissiveAppearance = (random) => {
     .pick(LED_RESPONSES)
     .map((value) => (value < 1 ? Math.min(1, value * random.logUniform(0.55, 1.6)) : 1));
   const isOverexposed = random.chance(0.5);
-  const gain = isOverexposed ? random.logUniform(1.3, 9) : random.uniform(0.5, 1.3);
+  const gain = isOverexposed ? random.logUniform(1.3, 9) : random.uniform(0.4, 1.3);
   const color = response.map((value) => value * 255);
-  const filterColor = mixColors(BLACK, color, random.logUniform(0.01, isOverexposed ? 0.45 : 0.2));
-  const windowColor = mixColors(filterColor, pickColor(random), random.logUniform(0.02, 0.5));
+  const filterColor = mixColors(BLACK, color, random.logUniform(0.01, isOverexposed ? 0.8 : 0.2));
+  const windowColor = mixColors(filterColor, pickColor(random), random.logUniform(0.02, 0.75));
   return {
     windowColor,
     inkColor: mixColors(color, WHITE, random.uniform(0, 0.8)),
     unlitColor: random.pick([color, [190, 180, 160]]),
-    unlitAlpha: random.chance(0.5) ? random.uniform(0.03, 0.24) * Math.min(gain, 1.5) : 0,
+    unlitAlpha: random.chance(0.5) ? random.uniform(0.03, 0.26) * Math.min(gain, 2) : 0,
+    // Hand shake, or a reflection in the cover glass.
+    doubleImage: random.chance(0.12)
+      ? { x: random.normal(0.05), y: random.normal(0.06), alpha: random.uniform(0.1, 0.5) }
+      : null,
     emission: {
       response,
       gain: Math.min(gain, 1.8 / Math.min(...response)),
@@ -76,7 +80,7 @@ const pickLcdAppearance = (random) => {
     inkColor,
     unlitColor: inkColor,
     unlitAlpha: random.chance(0.3) ? random.uniform(0.02, 0.2) : 0,
-    segmentShadow:
+    doubleImage:
       !isBacklit && random.chance(0.5)
         ? { x: random.normal(0.03), y: random.normal(0.035), alpha: random.uniform(0.1, 0.45) }
         : null,

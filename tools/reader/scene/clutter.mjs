@@ -74,8 +74,8 @@ export const drawText = ({ context, random }, { x, y, size, text = pickCaption(r
  */
 export const drawBackground = ({ context, random, backgrounds }, rectangle) => {
   const image = random.pick(backgrounds);
-  const width = image.width * random.logUniform(0.1, 0.7);
-  const height = Math.min(image.height, width * random.uniform(0.4, 1));
+  const width = image.width * random.logUniform(0.15, 1);
+  const height = Math.min(image.height, width * random.uniform(0.3, 0.9));
   const left = random.uniform(0, image.width - width);
   const top = random.uniform(0, image.height - height);
   context.drawImage(image, left, top, width, height, ...rectangle);
@@ -140,9 +140,9 @@ const drawLamps = ({ context, random }) => {
 };
 
 const drawStripes = ({ context, random }) => {
-  const pitch = random.logUniform(0.12, 1);
+  const pitch = random.logUniform(0.07, 1);
   const length = random.logUniform(0.9, 6);
-  const stripeCount = random.integer(length < 1.6 ? 8 : 2, 16);
+  const stripeCount = random.integer(length < 1.6 ? 8 : 2, 30);
   const irregularity = random.pick([0, 0.35]);
   if (random.chance(0.35)) context.rotate(Math.PI / 2);
   for (let index = 0; index < stripeCount; index += 1) {
@@ -195,7 +195,43 @@ const drawCylinders = ({ context, random }) => {
   }
 };
 
+// A housing with a screen and a button has the outline of a 0 or an 8.
+const drawHandsets = ({ context, random }) => {
+  const width = random.uniform(0.4, 0.9);
+  const colors = [pickColor(random), pickColor(random)];
+  const handsetCount = random.integer(1, 3);
+  for (let index = 0; index < handsetCount; index += 1) {
+    const x = (index - (handsetCount - 1) / 2) * width * 1.8;
+    [
+      [width, -0.55, 1.1],
+      [width * random.uniform(0.5, 0.9), -0.48, random.uniform(0.2, 0.55)],
+      [width * random.uniform(0.1, 0.5), random.uniform(0.1, 0.25), random.uniform(0.1, 0.25)],
+    ].forEach(([partWidth, top, height], partIndex) => {
+      context.fillStyle = formatColor(colors[partIndex] ?? pickColor(random));
+      context.beginPath();
+      context.roundRect(x - partWidth / 2, top, partWidth, height, random.logUniform(0.01, 0.3));
+      context.fill();
+    });
+  }
+};
+
+const drawPrintedNumber = (stage) => {
+  const { context, random } = stage;
+  const text = random.logUniform(1, 9999).toFixed(random.integer(0, 2));
+  context.fillRect(-3.5, -1, 7, 2);
+  context.fillStyle = formatColor(random.pick([BLACK, BLACK, WHITE]), random.uniform(0.6, 1));
+  drawText(stage, {
+    text: text.replace('.', random.pick('.,')) + random.pick(['', ' kg']),
+    x: -0.36 * text.length,
+    y: 0.5,
+    size: 1,
+  });
+};
+
 const CLUTTER_PAINTERS = [
+  drawHandsets,
+  drawPrintedNumber,
+  drawPrintedNumber,
   drawLabel,
   drawLabel,
   drawLabel,

@@ -1,11 +1,9 @@
 // Draws a device in row units: the main row is 1 high and centred on the origin.
 import { Path2D } from '@napi-rs/canvas';
 
-import { pickAppearance } from './appearance.mjs';
 import { drawBackground, drawClutter, drawText } from './clutter.mjs';
-import { BLACK, WHITE, formatColor, pickColor } from './color.mjs';
-import { createDisc, createRectangle, pickGlyphStyle } from './glyphs.mjs';
-import { layOutRow, pickDisplayText } from './row.mjs';
+import { BLACK, WHITE, formatColor, mixColors, pickColor } from './color.mjs';
+import { createDisc, createRectangle } from './glyphs.mjs';
 
 const UNITS = [
   'kg',
@@ -55,71 +53,6 @@ export const fillPolygons = (context, polygons, fillStyle) => {
   context.fill();
 };
 
-const placeRow = ({ style, text, blankCellCount, x, y, height, taper }) => {
-  const { shapes, width, left } = layOutRow(style, text, blankCellCount);
-  const projectPoint = ([pointX, pointY]) => {
-    const depth = Math.max(0.6, 1 + (taper * pointX) / Math.max(width, 3));
-    return [x + (pointX * height) / depth, y + (pointY * height) / depth];
-  };
-  return {
-    text,
-    x,
-    y,
-    height,
-    width: width * height,
-    left: projectPoint([left, 0])[0],
-    right: projectPoint([width / 2, 0])[0],
-    shapes: shapes.map((shape) => ({ ...shape, polygon: shape.polygon.map(projectPoint) })),
-  };
-};
-
-/**
- * Picks a device: its appearance, its rows (the main row first) and the window around them.
- * @param {import('./random.mjs').Random} random
- * @returns {object}
- */
-export const pickDevice = (random) => {
-  const style = pickGlyphStyle(random);
-  const taper = random.normal(0.09);
-  const blankCellCount = random.pick([0, 0, 1, 2, 3]);
-  const rows = [
-    placeRow({
-      style,
-      taper,
-      blankCellCount,
-      text: pickDisplayText(random),
-      x: 0,
-      y: 0,
-      height: 1,
-    }),
-  ];
-  if (random.chance(0.18)) {
-    const height = random.uniform(0.35, 1);
-    const y = random.pick([1, 1, -1]) * (0.5 + height / 2 + random.logUniform(0.18, 0.9));
-    rows.push(
-      placeRow({
-        style,
-        taper,
-        blankCellCount: 0,
-        text: pickDisplayText(random),
-        x: random.normal(0.5),
-        y,
-        height,
-      }),
-    );
-  }
-  const bounds = {
-    left: Math.min(...rows.map((row) => row.left)) - random.logUniform(0.12, 1.6),
-    right: Math.max(...rows.map((row) => row.right)) + random.logUniform(0.1, 1.5),
-    top: Math.min(...rows.map((row) => row.y - row.height / 2)) - random.logUniform(0.05, 0.8),
-    bottom:
-      Math.max(...rows.map((row) => row.y + row.height / 2)) +
-      Math.max(0, style.pointDrop) +
-      random.logUniform(0.05, 0.8),
-  };
-  return { appearance: pickAppearance(random), rows, bounds, isOn: true };
-};
-
 const drawHousing = (stage, { left, right, top, bottom }) => {
   const { context, random } = stage;
   const margin = random.logUniform(0.4, 5);
@@ -148,6 +81,27 @@ const drawHousing = (stage, { left, right, top, bottom }) => {
     drawText(stage, { x: right + 0.2, y: random.uniform(-0.3, 0.5), size: size * 0.6 });
 };
 
+// A backlight that leaks, or a bezel that glints, at one side of the window resembles a 1.
+const drawEdgeLight = ({ context, random }, { left, right, top, bottom }) => {
+  const color = mixColors(
+    random.pick([WHITE, [40, 130, 255]]),
+    pickColor(random),
+    random.uniform(0, 0.7),
+  );
+  context.save();
+  context.beginPath();
+  context.rect(left, top, right - left, bottom - top);
+  context.clip();
+  context.translate(random.pick([left, right]), random.normal(0.25));
+  context.scale(random.logUniform(0.04, 0.3), random.logUniform(0.4, 1.5));
+  const gradient = context.createRadialGradient(0, 0, 0, 0, 0, 1);
+  gradient.addColorStop(0, formatColor(color, random.uniform(0.5, 1)));
+  gradient.addColorStop(1, formatColor(color, 0));
+  context.fillStyle = gradient;
+  context.fillRect(-1, -1, 2, 2);
+  context.restore();
+};
+
 const drawWindow = ({ context, random }, { appearance, bounds }, outline) => {
   for (let bezelIndex = random.integer(0, 2); bezelIndex > 0; bezelIndex -= 1) {
     context.strokeStyle = formatColor(random.chance(0.4) ? BLACK : pickColor(random));
@@ -156,6 +110,7 @@ const drawWindow = ({ context, random }, { appearance, bounds }, outline) => {
   }
   context.fillStyle = formatColor(appearance.windowColor);
   context.fill(outline);
+  if (random.chance(0.16)) drawEdgeLight({ context, random }, bounds);
   if (random.chance(0.5)) {
     const depth = random.logUniform(0.15, 1.5);
     const shadow = context.createLinearGradient(
@@ -219,7 +174,7 @@ const drawLegends = (stage, { appearance, rows: [row] }) => {
 };
 
 const drawSegments = ({ context, emissionContext, random }, { appearance, rows, isOn }) => {
-  const { emission, inkColor, segmentShadow, unlitAlpha, unlitColor } = appearance;
+  const { emission, inkColor, doubleImage, unlitAlpha, unlitColor } = appearance;
   const shapes = rows.flatMap((row) => row.shapes);
   if (unlitAlpha > 0) {
     const alpha = isOn ? unlitAlpha : Math.min(unlitAlpha, 0.08);
@@ -231,18 +186,30 @@ const drawSegments = ({ context, emissionContext, random }, { appearance, rows, 
   }
   if (!isOn) return;
 
-  const litShapes = shapes.filter((shape) => shape.isLit);
-  if (segmentShadow) {
-    const polygons = litShapes.map(({ polygon }) =>
-      polygon.map(([x, y]) => [x + segmentShadow.x, y + segmentShadow.y]),
-    );
-    fillPolygons(context, polygons, formatColor(inkColor, segmentShadow.alpha));
+  // Light from the segments scatters into the unlit points of an LED.
+  if (emission && unlitAlpha > 0 && random.chance(0.35)) {
+    const points = shapes.filter((shape) => shape.isPoint).map((shape) => shape.polygon);
+    fillPolygons(emissionContext, points, formatColor(WHITE, random.uniform(0.05, 0.2)));
   }
+
+  const litShapes = shapes.filter((shape) => shape.isLit);
   const [litContext, litColor] = emission ? [emissionContext, WHITE] : [context, inkColor];
+  if (doubleImage) {
+    const polygons = litShapes.map(({ polygon }) =>
+      polygon.map(([x, y]) => [x + doubleImage.x, y + doubleImage.y]),
+    );
+    fillPolygons(litContext, polygons, formatColor(litColor, doubleImage.alpha));
+  }
   const unevenness = random.logUniform(0.03, 0.4);
   const barAlpha = random.chance(0.2) ? random.uniform(0.65, 1) : 1;
-  litShapes.forEach(({ polygon, isBar }) => {
-    const alpha = (isBar ? barAlpha : 1) * (1 - random.uniform(0, unevenness));
+  // A short exposure catches the cells of a multiplexed LED at different brightness.
+  const flicker = emission && unlitAlpha < 0.1 && random.chance(0.15) ? 0.55 : 0;
+  const cellAlphas = Array.from({ length: 4 }, () => 1 - random.uniform(0, flicker));
+  litShapes.forEach(({ polygon, isBar, cellIndex }) => {
+    const alpha =
+      cellAlphas[cellIndex % cellAlphas.length] *
+      (isBar ? barAlpha : 1) *
+      (1 - random.uniform(0, unevenness));
     fillPolygons(litContext, [polygon], formatColor(litColor, alpha));
   });
   fillPolygons(litContext, pickStatusMarks(random, rows[0]), formatColor(litColor));

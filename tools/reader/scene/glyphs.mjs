@@ -41,9 +41,9 @@ const SEGMENTS_BY_CHARACTER = {
  */
 export const pickGlyphStyle = (random) => {
   const width = random.chance(0.7) ? random.uniform(0.44, 0.62) : random.uniform(0.28, 0.78);
-  const thickness = Math.min(random.logUniform(0.06, 0.2), width * 0.33);
+  const thickness = Math.min(random.logUniform(0.055, 0.22), width * 0.35);
   const spacing = width * random.logUniform(0.17, 0.8);
-  const pointSize = Math.max(0.075, thickness * random.uniform(0.8, 1.5));
+  const pointSize = Math.max(0.07, thickness * random.logUniform(0.7, 1.5));
   const isPointLowered = random.chance(pointSize > spacing ? 0.7 : 0.2);
   return {
     width,
@@ -75,11 +75,14 @@ export const pickGlyphStyle = (random) => {
       'comma',
     ]),
     pointPosition: random.uniform(0.35, 0.62),
-    pointDrop:
-      pointSize * (isPointLowered ? random.uniform(0.3, 1.15) : random.uniform(-0.1, 0.25)),
+    pointDrop: pointSize * (isPointLowered ? random.uniform(0.3, 1.3) : random.uniform(-0.1, 0.25)),
     pointSpacing: random.chance(!isPointLowered && pointSize > spacing ? 0.8 : 0.12)
       ? random.uniform(0.05, 0.22)
       : 0,
+    isDotMatrix: width > 0.45 && random.chance(0.04),
+    hasShortSign: random.chance(0.4),
+    isFractionRaised: random.chance(0.15),
+    cornerRadius: random.chance(0.18) ? width * random.uniform(0.25, 0.5) : 0,
     fractionScale: random.chance(0.1) ? random.uniform(0.55, 0.85) : 1,
   };
 };
@@ -117,6 +120,26 @@ const roundCorners = (polygon, radius) =>
       return [x + (nextX - x) * ratio, y + (nextY - y) * ratio];
     }),
   );
+
+// Bends the segments around the cell's corners, as the curved typefaces of consumer LCDs do.
+const bendCorners = (polygon, { width, cornerRadius }) =>
+  polygon
+    .flatMap(([x, y], index) => {
+      const [nextX, nextY] = polygon[(index + 1) % polygon.length];
+      return [0, 0.33, 0.67].map((ratio) => [x + (nextX - x) * ratio, y + (nextY - y) * ratio]);
+    })
+    .map(([x, y]) => {
+      const offsetX = x - Math.min(Math.max(x, cornerRadius), width - cornerRadius);
+      const offsetY = y - Math.min(Math.max(y, cornerRadius), 1 - cornerRadius);
+      const distance = Math.hypot(offsetX, offsetY);
+      const ratio = distance && 1 - Math.max(Math.abs(offsetX), Math.abs(offsetY)) / distance;
+      return [x - offsetX * ratio, y - offsetY * ratio];
+    });
+
+const finishSegment = (polygon, style) => {
+  if (style.cornerRadius > 0) return bendCorners(polygon, style);
+  return style.isRounded ? roundCorners(polygon, style.thickness * 0.4) : polygon;
+};
 
 // Both builders return the top bar, the upper left stem and the middle bar. The rest are mirrored.
 const createMitredSegments = (style) => {
@@ -182,9 +205,7 @@ export const createSegments = (style, character) => {
   };
   const litNames = style.variants[character] ?? SEGMENTS_BY_CHARACTER[character];
   return Object.entries(polygons).map(([name, polygon]) => ({
-    polygon: (style.isRounded ? roundCorners(polygon, style.thickness * 0.4) : polygon).map(
-      moveWaist,
-    ),
+    polygon: finishSegment(polygon, style).map(moveWaist),
     isLit: litNames.includes(name),
     isBar: 'adg'.includes(name),
   }));

@@ -1,3 +1,4 @@
+import { createDots } from './dotMatrix.mjs';
 import { createDisc, createPoint, createSegments } from './glyphs.mjs';
 
 const STATUS_TEXTS = [
@@ -39,27 +40,9 @@ const STATUS_TEXTS = [
 export const pickDisplayText = (random) => {
   if (random.chance(0.035)) return random.pick(STATUS_TEXTS);
   if (random.chance(0.01)) return `${random.integer(0, 23)}:${random.integer(10, 59)}`;
-  const digitCount = random.pick([
-    1,
-    2,
-    2,
-    3,
-    3,
-    3,
-    3,
-    3,
-    4,
-    4,
-    4,
-    4,
-    4,
-    5,
-    5,
-    5,
-    6,
-    6,
-    random.integer(2, 7),
-  ]);
+  const digitCount = random.chance(0.6)
+    ? random.integer(3, 5)
+    : random.pick([1, 2, 2, 3, 3, 4, 6, 6, 6, 7]);
   const digits = Array.from({ length: digitCount }, () => random.pick('001123456789'));
   if (random.chance(0.05)) digits.fill('0', 0, random.integer(1, digitCount));
   if (random.chance(0.06)) digits.fill('0', random.integer(1, digitCount));
@@ -68,7 +51,8 @@ export const pickDisplayText = (random) => {
   } else if (random.chance(0.06)) {
     digits.push('.');
   }
-  return (random.chance(0.07) ? '-' : '') + digits.join('');
+  const sign = digitCount <= 4 ? random.pick(['-', '-', '-', '- ', '-  ']) : '-';
+  return (random.chance(0.08) ? sign : '') + digits.join('');
 };
 
 /**
@@ -96,17 +80,23 @@ export const layOutRow = (style, text, blankCellCount) => {
       separator === ':'
         ? [0.3, 0.7].map((y) => createDisc(style.width + spacing / 2, y, style.pointSize / 2))
         : [createPoint(style, spacing)];
+    // Many LCDs have a short dedicated minus instead of a full cell.
+    const isShortSign = style.hasShortSign && character === '-' && /^-[ \d]/.test(text);
+    const scaleX = isShortSign ? 0.65 : scale;
+    const baseline = isReduced && style.isFractionRaised ? scale - 0.5 : 0.5;
     const left = cursor;
-    width = left + style.width * scale;
-    cursor = width + spacing * scale;
+    width = left + style.width * scaleX;
+    cursor = width + spacing * (isShortSign ? 0.2 : scale);
     return [
-      ...createSegments(style, character),
-      ...separators.map((polygon) => ({ polygon, isLit: Boolean(separator) })),
-    ].map((shape) => ({
-      ...shape,
-      cellIndex,
-      polygon: shape.polygon.map(([x, y]) => [left + x * scale, 0.5 - (1 - y) * scale]),
-    }));
+      ...(style.isDotMatrix ? createDots : createSegments)(style, character),
+      ...separators.map((polygon) => ({ polygon, isLit: Boolean(separator), isPoint: true })),
+    ]
+      .filter((shape) => shape.isLit || !isShortSign)
+      .map((shape) => ({
+        ...shape,
+        cellIndex,
+        polygon: shape.polygon.map(([x, y]) => [left + x * scaleX, baseline - (1 - y) * scale]),
+      }));
   });
 
   return {

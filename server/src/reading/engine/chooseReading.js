@@ -1,34 +1,68 @@
-import { containsPoint } from './geometry.js';
+import { containsPoint, toImagePoint } from './geometry.js';
 
 const NUMBER_PATTERN = /^-?\d+(\.\d+)?$/;
+// Edges, slots and frames resemble ones, dashes and single digits.
+const WEAK_TEXT_PATTERN = /^[-1]*$|^.$/;
+const MISSED_POINT_PATTERN = /^0\d+$/;
 const NO_READING = { displayText: null, confidence: 0 };
-const MIN_PLAUSIBILITY = 0.36;
+
+const MIN_PLAUSIBILITY = 0.3;
+// A row this much less plausible than the best one is clutter, however tall it is.
+const MIN_PLAUSIBILITY_RATIO = 0.6;
+const EQUAL_HEIGHT_RATIO = 0.88;
 const RIVAL_HEIGHT_RATIO = 0.8;
+const MIN_RIVAL_PLAUSIBILITY = 0.5;
+// In digit heights. With less room than the gap between two digits, one may lie outside the photo.
+const MIN_SIDE_MARGIN = 0.45;
+const CERTAIN_ROW_SCORE = 0.8;
 const DOUBTFUL_CONFIDENCE = 0.6;
 
-// Edges and slots resemble ones, so a row needs other symbols, or more of them, to be convincing.
 const getPlausibility = ({ score, probability, text }) =>
-  score * Math.sqrt(probability) * (/^[-1.]*$|^.$/.test(text) ? 0.5 : 1);
+  score * Math.sqrt(probability) * (WEAK_TEXT_PATTERN.test(text) ? 0.5 : 1);
 
-const getDominance = (row) => getPlausibility(row) ** 2 * row.height;
+const findDominantRow = (rows) => {
+  const minPlausibility = MIN_PLAUSIBILITY_RATIO * Math.max(...rows.map(getPlausibility));
+  const candidates = rows.filter((row) => getPlausibility(row) >= minPlausibility);
+  const minHeight = EQUAL_HEIGHT_RATIO * Math.max(...candidates.map((row) => row.height));
+  return candidates
+    .filter((row) => row.height >= minHeight)
+    .sort((first, second) => first.y - second.y)[0];
+};
 
 const isRival = (row, dominantRow) =>
   !containsPoint(dominantRow, row) &&
   row.height >= RIVAL_HEIGHT_RATIO * dominantRow.height &&
-  row.score * row.probability >= 0.5;
+  getPlausibility(row) >= MIN_RIVAL_PLAUSIBILITY;
+
+const reachesSide = (row, { width }) =>
+  [-1, 1]
+    .map((direction) =>
+      toImagePoint(row, direction * (row.width / 2 + MIN_SIDE_MARGIN * row.height), 0),
+    )
+    .some(({ x }) => x < 0 || x > width);
 
 /**
- * Chooses the dominant row of a photo and rates its reading.
- * @param {import('./recognizeRow.js').RecognizedRow[]} rows
+ * Chooses the dominant row of a photo (the tallest, and the top one of equals) and rates it.
+ * @param {import('./recognizeRow.js').RecognizedRow[]} recognizedRows
+ * @param {{ width: number, height: number }} photoSize
  * @returns {{ displayText: string | null, confidence: number }}
  */
-export const chooseReading = (rows) => {
-  const [dominantRow, ...otherRows] = rows
-    .filter((row) => row.text !== '' && getPlausibility(row) >= MIN_PLAUSIBILITY)
-    .sort((first, second) => getDominance(second) - getDominance(first));
+export const chooseReading = (recognizedRows, photoSize) => {
+  const rows = recognizedRows.filter(
+    (row) => row.text !== '' && getPlausibility(row) >= MIN_PLAUSIBILITY,
+  );
+  const dominantRow = findDominantRow(rows);
   if (!dominantRow || !NUMBER_PATTERN.test(dominantRow.text)) return NO_READING;
 
-  const ceiling = otherRows.some((row) => isRival(row, dominantRow)) ? DOUBTFUL_CONFIDENCE : 1;
-  const confidence = dominantRow.probability ** 2 * Math.min(1, dominantRow.score / 0.75);
-  return { displayText: dominantRow.text, confidence: Math.min(ceiling, confidence) };
+  const { text, probability, score } = dominantRow;
+  const confidence = probability ** 2 * Math.min(1, score / CERTAIN_ROW_SCORE);
+  const isDoubtful =
+    WEAK_TEXT_PATTERN.test(text) ||
+    MISSED_POINT_PATTERN.test(text) ||
+    reachesSide(dominantRow, photoSize) ||
+    rows.some((row) => isRival(row, dominantRow));
+  return {
+    displayText: text,
+    confidence: isDoubtful ? Math.min(confidence, DOUBTFUL_CONFIDENCE) : confidence,
+  };
 };
