@@ -70,13 +70,15 @@ const start = async () => {
   });
   const metro = startMetro({ port: ports.METRO_PORT, onOutput });
   const preview = startLivePreview({ port: ports.PREVIEW_PORT, serverUrl, inboxUrl, onOutput });
-  await Promise.all([
+  const backendStart = Promise.all([
     startWatchedServer({ port: ports.SERVER_PORT, environment, onOutput }),
     superviseProcess(inbox, inboxUrl),
+  ]);
+  await Promise.all([
+    backendStart.then(() => seedOnce({ url: serverUrl, environment })),
     superviseProcess(metro, `${metroUrl}/status`),
     superviseProcess(preview, previewUrl),
   ]);
-  await seedOnce({ url: serverUrl, environment });
 
   printSection('Kantari is running. Ctrl-C stops it.', [
     ['Preview', previewUrl],

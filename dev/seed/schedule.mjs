@@ -2,12 +2,12 @@ import moment from 'moment-timezone';
 
 import { createRandom } from '../../tools/reader/scene/random.mjs';
 
-export const SEASON_DAY_COUNT = 54;
+export const SEASON_DAY_COUNT = 47;
 
 const OPENING_HOUR = 7;
 const CLOSING_HOUR = 18;
 const MIN_HOURS_TODAY = 4;
-const RECEIPTS_PER_HOUR_TODAY = 2;
+const RECEIPTS_PER_HOUR_TODAY = 1.6;
 const SUNDAY = 0;
 
 // Before the yard has been open for some hours, today's receipts start earlier, back to midnight.
@@ -19,7 +19,11 @@ const createTimesToday = (now, random) => {
     moment.min(dayStart.clone().hour(OPENING_HOUR), end.clone().subtract(MIN_HOURS_TODAY, 'hours')),
   );
   const receiptCount = Math.ceil(end.diff(start, 'hours', true) * RECEIPTS_PER_HOUR_TODAY);
-  return Array.from({ length: receiptCount }, () => random.integer(start.valueOf(), end.valueOf()));
+  const intervalMs = end.diff(start) / receiptCount;
+  return Array.from(
+    { length: receiptCount },
+    (_, index) => start.valueOf() + Math.floor((index + random.uniform()) * intervalMs),
+  );
 };
 
 // Deliveries become more frequent as the harvest advances, and the yard is closed on Sundays.
