@@ -1,8 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import { getVatErrorCode, receiptInputSchema } from '@kantari/core';
-
-import * as coreBuilders from '../../packages/core/test/builders.js';
+import * as coreBuilders from '@kantari/core/test/builders';
 
 /**
  * @param {number} serial From 1 to 99,999,999.

@@ -47,7 +47,7 @@ export const createFaultControls = (state) => {
   return {
     // Answers without processing the request. A string `body` imitates a proxy's HTML page.
     failRequest: (route, options = {}) => {
-      const { status = 503, code = 'service_unavailable', headers } = options;
+      const { status = 503, code = 'database_unavailable', headers } = options;
       const body = options.body ?? { statusCode: status, code, message: `Scripted code=${code}` };
       addFault(route, { reply: { status, body, headers } }, options);
     },

@@ -8,8 +8,8 @@ import {
 } from '@kantari/core';
 import axios from 'axios';
 
+import { waitUntil } from '../../../dev/services/waitUntil.mjs';
 import { createTestAdapters } from '../../support/createTestAdapters.mjs';
-import { waitUntil } from '../../support/harness/index.mjs';
 
 /** @typedef {Promise<import('axios').AxiosResponse>} Request */
 

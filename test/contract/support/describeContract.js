@@ -2,8 +2,8 @@ import { randomUUID } from 'node:crypto';
 
 import { ROLES, userSchema } from '@kantari/core';
 
+import { waitUntil } from '../../../dev/services/waitUntil.mjs';
 import { buildProducerFields, buildReceiptInput } from '../../fakeApi/builders.mjs';
-import { waitUntil } from '../../support/harness/index.mjs';
 import { Client, parseBody } from './client';
 import { startFakeApi, startRealServer } from './targets';
 

@@ -1,5 +1,7 @@
+import { findOneTimeCode } from '../../../dev/api/accounts.mjs';
 import { createFakeApi } from '../../fakeApi/createFakeApi.mjs';
-import { createCompany, findOneTimeCode, startBackend } from '../../support/harness/index.mjs';
+import { startBackend } from '../../support/harness/backend.mjs';
+import { createCompany } from '../../support/harness/company.mjs';
 
 /**
  * What the suite needs from an implementation of the API, besides its routes.
