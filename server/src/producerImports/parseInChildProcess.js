@@ -4,19 +4,21 @@ import { ApiError } from '../http/apiError.js';
 
 const CHILD_URL = new URL('./parser/child.js', import.meta.url);
 const MAX_HEAP_MB = 512;
-const TIMEOUT_MS = 10_000;
+
+// Above the app's timeout, so that a busy server does not report a valid file as too large.
+const TIMEOUT_MS = 30_000;
 
 const toApiError = ({ code, message }) =>
   new ApiError(code === 'import_too_large' ? 413 : 422, code, message);
 
 // The timeout and an exhausted heap both end the child with a signal.
-const createExitError = (exitCode, signal) =>
+const createExitError = (exitCode, signal, errorOutput) =>
   signal
     ? toApiError({
         code: 'import_too_large',
         message: `file needs more than ${MAX_HEAP_MB} MB or ${TIMEOUT_MS} ms to parse`,
       })
-    : new Error(`The import parser exited with exitCode=${exitCode} and no result`);
+    : new Error(`The import parser exited with exitCode=${exitCode}: ${errorOutput}`);
 
 /**
  * Keeps parsing off the event loop and bounds its time and memory: one cell at XFD1048576 makes a
@@ -29,14 +31,18 @@ export const parseInChildProcess = (bytes) =>
     const child = fork(CHILD_URL, {
       execArgv: ['--preserve-symlinks', `--max-old-space-size=${MAX_HEAP_MB}`],
       serialization: 'advanced',
-      stdio: ['ignore', 'ignore', 'inherit', 'ipc'],
+      stdio: ['ignore', 'ignore', 'pipe', 'ipc'],
       timeout: TIMEOUT_MS,
     });
+    const errorChunks = [];
+    child.stderr.on('data', (chunk) => errorChunks.push(chunk));
     child.on('message', ({ parsedFile, error }) => {
       if (error) reject(toApiError(error));
       else resolve(parsedFile);
     });
     child.on('error', reject);
-    child.on('close', (exitCode, signal) => reject(createExitError(exitCode, signal)));
+    child.on('close', (exitCode, signal) =>
+      reject(createExitError(exitCode, signal, errorChunks.join(''))),
+    );
     child.send(bytes);
   });

@@ -5,6 +5,7 @@ const parseFields = async (...lines) => (await parseLines(...lines)).rows[0].fie
 describe('name columns', () => {
   it.each([
     ['Όνομα', 'Μάρκου Ελένη', 'Μάρκου Ελένη'],
+    ['Name', 'Eleni 👩\u200d🌾', 'Eleni 👩\u200d🌾'],
     ['Name;Surname', 'Eleni;Markou', 'Markou Eleni'],
     ['Name;First name', 'Markou;Eleni', 'Markou Eleni'],
     ['Επώνυμο;Όνομα;Όνομα πατρός', 'Μάρκου;Ελένη;Νικόλαος', 'Μάρκου Ελένη'],

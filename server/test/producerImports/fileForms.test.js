@@ -80,6 +80,8 @@ const FILES = {
   'a BOM and quotes around every cell': () =>
     Buffer.from(`\ufeff${writeCsv(CLEAN_ROWS, { quotes: true })}`),
   'a sep= line': () => Buffer.from(`sep=;\r\n${writeCsv(CLEAN_ROWS, { delimiter: ';' })}`),
+  'a space before each quoted cell': () =>
+    Buffer.from(String(writeCsv(CLEAN_ROWS, { quotes: true })).replaceAll(',"', ', "')),
   'LF line ends': () => writeCsv(CLEAN_ROWS, { newline: '\n' }),
   'CR line ends': () => writeCsv(CLEAN_ROWS, { newline: '\r' }),
   'a delimiter after each data row': () =>

@@ -7,7 +7,8 @@
 
 /** @typedef {{name: string, rows: Iterable<Row>}} Sheet It omits blank rows. */
 
-const INVISIBLE_PATTERN = /\p{Cf}/gu;
+// Format characters, except the joiners that some scripts and emoji need.
+const INVISIBLE_PATTERN = /(?!\p{Join_Control})\p{Cf}/gu;
 const PLACEHOLDER_PATTERN = /^(?:[-–—_.=?]+|#?n\/a|null|#(?:ref|value|div\/0)!|#name\?|#δ\/υ)$/i;
 
 // Exporters write ="0123" or '0123 to stop Excel from converting text to a number or a formula.

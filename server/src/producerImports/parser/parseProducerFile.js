@@ -3,7 +3,7 @@ import { findTables } from './findTables.js';
 import { listIgnoredColumns } from './header.js';
 import { ImportError } from './importError.js';
 import { mergeRepeatedRows } from './mergeRepeatedRows.js';
-import { getFieldTexts, parseRow, rejectRow } from './parseRow.js';
+import { getFieldTexts, parseRow, rejectRow, truncateText } from './parseRow.js';
 import { readDelimitedText } from './readDelimitedText.js';
 import { readWorkbook } from './readWorkbook.js';
 
@@ -14,6 +14,7 @@ import { readWorkbook } from './readWorkbook.js';
  * @property {string[]} ignoredColumns
  */
 
+const MAX_IGNORED_COLUMN_COUNT = 100;
 const ZIP_SIGNATURE = '504b0304';
 const COMPOUND_FILE_SIGNATURE = 'd0cf11e0';
 
@@ -55,6 +56,8 @@ export const parseProducerFile = async (bytes) => {
   return {
     rows: mergedRows.filter(isAccepted),
     rejectedRows: [...parsedRows, ...mergedRows].filter(isRejected),
-    ignoredColumns: [...new Set(ignoredColumns)],
+    ignoredColumns: [...new Set(ignoredColumns)]
+      .slice(0, MAX_IGNORED_COLUMN_COUNT)
+      .map(truncateText),
   };
 };

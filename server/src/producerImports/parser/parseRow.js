@@ -14,7 +14,11 @@ import { parseVatCell, parseVatStatus, removeNumberFormat } from './vatCells.js'
 
 const SCIENTIFIC_NOTATION_PATTERN = /^\d(?:[.,]\d+)?E\+\d+$/i;
 
-const truncateText = (text = '') => text.slice(0, LIMITS.maxNameLength).toWellFormed();
+/**
+ * @param {string} [text]
+ * @returns {string} Short enough for the report.
+ */
+export const truncateText = (text = '') => text.slice(0, LIMITS.maxNameLength).toWellFormed();
 
 /**
  * @param {{rowNumber: number, fields: Record<string, string>}} row

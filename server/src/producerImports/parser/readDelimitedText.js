@@ -11,6 +11,10 @@ const MAX_LINES_PER_ROW = 30;
 // Excel consumes this line, so it has no row number.
 const SEPARATOR_HINT_PATTERN = /^"?sep=/i;
 
+// Excel writes a line of delimiters for each formatted row, up to a million of them.
+const BLANK_LINE_PATTERN = /^[\s,;|]*$/;
+const BLANK_RECORD = { cells: [], lineCount: 1 };
+
 const decodeText = (bytes) => {
   try {
     return new TextDecoder('utf-8', { fatal: true }).decode(bytes);
@@ -28,14 +32,24 @@ const containsOtherRow = (cell, delimiter) =>
   cell.includes(delimiter) &&
   cell.replaceAll('\n', delimiter).split(delimiter).some(isVatLike);
 
+// papaparse would keep the quotes of `a, "b"` as text.
+const removeSpacesBeforeQuotes = (text, delimiter) =>
+  text.replace(new RegExp(`(^|[${delimiter}]) *("[^"]*(?:""[^"]*)*"?)`, 'g'), '$1$2');
+
 // Parsing one record at a time confines an unclosed quote to its own line.
 const readRecord = (lines, startIndex, delimiter) => {
+  if (BLANK_LINE_PATTERN.test(lines[startIndex])) return BLANK_RECORD;
   for (let lineCount = 1; lineCount <= MAX_LINES_PER_ROW; lineCount += 1) {
     const text = lines.slice(startIndex, startIndex + lineCount).join('\n');
-    const { data, errors } = Papa.parse(text, { delimiter, newline: '\n' });
+    const { data, errors } = Papa.parse(removeSpacesBeforeQuotes(text, delimiter), {
+      delimiter,
+      newline: '\n',
+    });
     const [cells = []] = data;
-    if (cells.some((cell) => errors.length === 0 && containsOtherRow(cell, delimiter))) break;
-    if (errors.length === 0) return { cells, lineCount, hasUnclosedQuote: false };
+    if (errors.length === 0) {
+      if (cells.some((cell) => containsOtherRow(cell, delimiter))) break;
+      return { cells, lineCount };
+    }
     if (errors[0].code !== 'MissingQuotes') break;
   }
   return { cells: lines[startIndex].split(delimiter), lineCount: 1, hasUnclosedQuote: true };

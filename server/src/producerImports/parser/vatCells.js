@@ -6,7 +6,17 @@ const GROUPED_DIGITS_PATTERN = /^\d{1,3}(?:[.,'’-]\d{3})+$/;
 
 const STATUS_WORDS = {
   special: ['special', 'flat rate', 'Ειδικό', 'Ειδικού', 'Ειδικός', 'Ειδ.', 'Ε', 'eidiko'],
-  regular: ['regular', 'normal', 'standard', 'Κανονικό', 'Κανονικού', 'Κανονικός', 'Καν.', 'Κ'],
+  regular: [
+    'regular',
+    'normal',
+    'standard',
+    'Κανονικό',
+    'Κανονικού',
+    'Κανονικός',
+    'Καν.',
+    'Κ',
+    'kanoniko',
+  ],
 };
 
 const STATUS_BY_KEY = new Map(
@@ -16,7 +26,7 @@ const STATUS_BY_KEY = new Map(
 );
 
 const FILLER_KEYS = new Set(
-  'VAT status scheme regime farmer farmers ΦΠΑ καθεστώς καθεστώτος αγρότης αγροτών'
+  'VAT status scheme regime farmer farmers ΦΠΑ καθ καθεστώς καθεστώτος αγρότης αγροτών'
     .split(' ')
     .map(getPlateKey),
 );
@@ -57,6 +67,7 @@ export const parseVatCell = (cell) => {
  * @returns {'special' | 'regular' | undefined}
  */
 export const parseVatStatus = (cell) => {
-  const keys = splitWords(cell.replaceAll('.', '')).map(getPlateKey);
+  // Removes the dots of "Φ.Π.Α." and a remark such as "(άρθρο 41)".
+  const keys = splitWords(cell.replace(/\.|\(.*/g, '')).map(getPlateKey);
   return STATUS_BY_KEY.get(keys.filter((key) => !FILLER_KEYS.has(key)).join(''));
 };
