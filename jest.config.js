@@ -30,6 +30,9 @@ module.exports = {
       ...sharedConfig,
       displayName: 'screens',
       preset: '@react-native/jest-preset',
+      // The preset's component mocks record every render, which keeps each tree in memory.
+      clearMocks: true,
+      resolver: 'react-native-reanimated/jest/resolver',
       setupFilesAfterEnv: ['<rootDir>/test/support/setUpReactNative.js'],
       testMatch: ['<rootDir>/test/{acceptance,adapters,screens}/**/*.test.{js,jsx}'],
     },

@@ -1,7 +1,6 @@
 import 'react-native-gesture-handler/jestSetup';
 import { Modal } from 'react-native';
 
-jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/src/mock'));
 jest.mock('react-native-reanimated', () => jest.requireActual('react-native-reanimated/mock'));
 jest.mock(
   'react-native-safe-area-context',
@@ -13,3 +12,11 @@ Modal.prototype.componentDidUpdate = function notifyDismissal(previousProps) {
   const { visible, onDismiss } = this.props;
   if (previousProps.visible && !visible) onDismiss?.();
 };
+
+// React captures a stack for every element, and Jest's limit of 100 frames dominates render time.
+Error.stackTraceLimit = 10;
+
+// The stack navigator reads the deprecated InteractionManager on import, which warns once.
+const warnSpy = jest.spyOn(console, 'warn').mockImplementation();
+Reflect.get(jest.requireActual('react-native'), 'InteractionManager');
+warnSpy.mockRestore();
