@@ -14,6 +14,7 @@ const serveScalePhoto = async (request, response, next) => {
   }
 };
 
+/** @param {import('vite').ViteDevServer | import('vite').PreviewServer} server */
 const addMiddleware = (server) => {
   server.middlewares.use('/scale-photo', serveScalePhoto);
 };

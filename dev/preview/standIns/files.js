@@ -8,6 +8,10 @@ const fetchBlob = async (uri) => (await fetch(uri)).blob();
 
 const readBytes = async (blob) => new Uint8Array(await blob.arrayBuffer());
 
+/**
+ * @param {string} path
+ * @returns {Promise<File>} Rejects for a missing file.
+ */
 const getFile = async (path) => {
   const file = await get(path, documents);
   if (!file) throw new Error(`ENOENT: no such file, path ${path}`);
