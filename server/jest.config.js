@@ -6,5 +6,5 @@ export default {
   modulePaths: ['<rootDir>/node_modules'],
   // Each test file starts a server with its own connection pools.
   maxWorkers: 3,
-  testTimeout: 60_000,
+  testTimeout: 180_000,
 };

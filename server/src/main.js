@@ -11,6 +11,8 @@ import { ApiErrorFilter } from './http/apiError.filter.js';
 import { createInvalidInputError } from './http/apiError.js';
 import { createLogger, createNestLogger, createRequestLogger } from './logging/logger.js';
 
+const SHUTDOWN_SIGNALS = ['SIGINT', 'SIGTERM'];
+
 // A sync page is worth compressing; a single receipt is not.
 const COMPRESSION_THRESHOLD_BYTES = 16 * 1024;
 
@@ -41,8 +43,12 @@ await runCommand(async () => {
     new StandardSchemaValidationPipe({ exceptionFactory: createInvalidInputError }),
   );
   app.useGlobalFilters(new ApiErrorFilter());
-  app.enableShutdownHooks(['SIGINT', 'SIGTERM'], { useProcessExit: true });
   app.getHttpServer().keepAliveTimeout = KEEP_ALIVE_TIMEOUT_MS;
+
+  app.enableShutdownHooks(SHUTDOWN_SIGNALS, { useProcessExit: true });
+  for (const signal of SHUTDOWN_SIGNALS) {
+    process.once(signal, () => logger.info({ signal }, 'Server stopping'));
+  }
 
   await app.listen(config.port, config.host);
   logger.info({ url: await app.getUrl() }, 'Server listening');

@@ -1,14 +1,14 @@
 import { Controller, Dependencies, Get, UseFilters } from '@nestjs/common';
-import { BaseExceptionFilter } from '@nestjs/core';
 import { HealthCheck, HealthCheckService, SequelizeHealthIndicator } from '@nestjs/terminus';
 
 import { Public } from '../http/decorators.js';
+import { HealthReportFilter } from './healthReport.filter.js';
 
 const PING_TIMEOUT_MS = 3000;
 
-/** Reports whether this process can reach the database. A failure keeps Terminus's format. */
+/** Reports whether this process can reach the database. */
 @Controller('health')
-@UseFilters(BaseExceptionFilter)
+@UseFilters(HealthReportFilter)
 @Dependencies(HealthCheckService, SequelizeHealthIndicator)
 export class HealthController {
   constructor(health, database) {

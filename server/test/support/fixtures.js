@@ -4,14 +4,16 @@ import { getVatErrorCode } from '@kantari/core';
 import sharp from 'sharp';
 
 export {
+  buildCompany,
   buildCorrectionInput,
   buildProducerFields,
+  buildProduct,
   buildReceipt,
   buildReceiptInput,
   buildVoidInput,
   correctReceipt,
   voidReceipt,
-} from '../../../packages/core/test/builders.js';
+} from '@kantari/core/test/builders';
 
 /** @returns {string} */
 export const createEmailAddress = () => `${randomUUID()}@example.com`;
@@ -45,4 +47,24 @@ export const createNoiseImage = ({ width = 64, height = 48 } = {}) =>
 export const createPhoto = async (size) => {
   const bytes = await createNoiseImage(size).jpeg().toBuffer();
   return { bytes, checksum: hash('sha256', bytes) };
+};
+
+/**
+ * @template Result
+ * @param {number} count
+ * @param {(index: number) => Promise<Result>} task
+ * @returns {Promise<Result[]>}
+ */
+export const runConcurrently = (count, task) =>
+  Promise.all(Array.from({ length: count }, (_, index) => task(index)));
+
+/**
+ * @param {number} rowCount
+ * @returns {Buffer} An import file of distinct producers.
+ */
+export const createProducerCsv = (rowCount) => {
+  const vats = new Set();
+  while (vats.size < rowCount) vats.add(createVat());
+  const rows = [...vats].map((vat) => `Producer ${vat},${vat},special`);
+  return Buffer.from(['Name,VAT number,VAT status', ...rows].join('\n'));
 };

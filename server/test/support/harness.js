@@ -64,6 +64,14 @@ class Harness {
     await waitUntil(async () => (await this.database.query('SELECT FROM pgboss.job')).length === 0);
   }
 
+  /** Ages the jobs by two minutes, past their retry delay and the expiry of an abandoned run. */
+  async advanceJobClock() {
+    await this.database.query(`
+      UPDATE pgboss.job SET
+        start_after = start_after - interval '2 minutes',
+        started_on = started_on - interval '2 minutes'`);
+  }
+
   getMailbox(address) {
     return this.smtp.getMailbox(address);
   }

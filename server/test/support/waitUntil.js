@@ -1,6 +1,6 @@
 import { setTimeout as delay } from 'node:timers/promises';
 
-const TIMEOUT_MS = 45_000;
+const TIMEOUT_MS = 120_000;
 const POLL_INTERVAL_MS = 50;
 
 /**

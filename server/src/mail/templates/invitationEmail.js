@@ -45,7 +45,7 @@ export const renderInvitationEmail = ({ company, user, code, lifetimeDays }) => 
     companyName: company.name,
     heading: wording.heading,
     introduction: wording.introduction,
-    highlight: { label: wording.code, value: code },
+    highlight: { label: wording.code, value: code, isCode: true },
     details: [
       [wording.name, user.displayName],
       [wording.email, user.email],

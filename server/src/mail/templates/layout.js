@@ -15,6 +15,7 @@ const ALERT_STYLES = {
 };
 
 const FONT_FAMILY = "Manrope,-apple-system,'Segoe UI',Roboto,Helvetica,Arial,sans-serif";
+const CODE_FONT_FAMILY = 'Menlo,Consolas,monospace';
 
 /**
  * All values are plain text. This module escapes each one.
@@ -25,7 +26,7 @@ const FONT_FAMILY = "Manrope,-apple-system,'Segoe UI',Roboto,Helvetica,Arial,san
  * @property {string} heading
  * @property {{tone: 'warning' | 'danger', title: string, text: string} | null} [alert]
  * @property {string} introduction
- * @property {{label: string, value: string}} highlight
+ * @property {{label: string, value: string, isCode?: boolean}} highlight
  * @property {[label: string, value: string | null][]} details A null value omits the row.
  * @property {string} closing
  * @property {string[]} footerLines
@@ -52,11 +53,11 @@ const renderAlert = ({ tone, title, text }) =>
     renderParagraph('font-weight:700', title) + renderParagraph('', text),
   );
 
-const renderHighlight = ({ label, value }) =>
+const renderHighlight = ({ label, value, isCode }) =>
   renderPanel(
     `padding:18px 8px;text-align:center;background:${COLORS.card}`,
     renderParagraph(`font-size:14px;color:${COLORS.textSecondary}`, label) +
-      renderParagraph('font-size:28px;line-height:40px;font-weight:700', value),
+      renderParagraph(`font:700 28px/40px ${isCode ? CODE_FONT_FAMILY : FONT_FAMILY}`, value),
   );
 
 const renderDetail = ([label, value]) => {
