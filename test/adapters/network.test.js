@@ -9,6 +9,9 @@ jest.mock('@react-native-community/netinfo', () => ({
   refresh: jest.fn(),
 }));
 
+// The adapter configures the library at import, and recorded calls are cleared between tests.
+const [netInfoConfiguration] = configure.mock.lastCall;
+
 const collectReports = (networkStates) => {
   const reports = [];
   network.subscribe((isOnline) => reports.push(isOnline));
@@ -32,9 +35,7 @@ it('reports the initial state and then only changes', () => {
 });
 
 it('disables the reachability request to a third-party host', () => {
-  const [{ reachabilityShouldRun }] = configure.mock.lastCall;
-
-  expect(reachabilityShouldRun()).toBe(false);
+  expect(netInfoConfiguration.reachabilityShouldRun()).toBe(false);
 });
 
 it('refreshes the state when the app returns to the foreground', () => {
