@@ -1,7 +1,7 @@
 export default {
   tagline: 'Κάθε κιλό, τεκμηριωμένο',
   signIn: 'Σύνδεση',
-  signInHint: 'Με τον λογαριασμό που σας έδωσε η εταιρεία σας.',
+  signInHint: 'Με τον λογαριασμό της εταιρείας σας.',
   email: 'Email',
   password: 'Κωδικός πρόσβασης',
   language: 'Γλώσσα: %{languageName}',

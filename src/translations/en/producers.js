@@ -27,7 +27,7 @@ export default {
     accountingCode: 'Accounting code',
   },
   vatStatusHint: 'Decides the document type',
-  emailHint: 'Receipts go here. Without it, the PDF can only be shared',
+  emailHint: 'Without it, receipts can only be shared',
   owner: {
     active: 'This producer is already in your list.',
     archived: 'This producer is in your archive.',

@@ -26,7 +26,7 @@ const Introduction = () => {
       <View className="gap-4 p-5">
         {!isCompact && (
           <View className="items-center">
-            <Illustration name="document" width={170} />
+            <Illustration name="producers" width={170} />
           </View>
         )}
         <AppText variant="heading">{t('producerImport.introduction.title')}</AppText>

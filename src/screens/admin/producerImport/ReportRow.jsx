@@ -72,7 +72,7 @@ const ReportRow = ({ row }) => {
       <View className="flex-row items-start gap-3">
         <RowText
           title={row.name || t('producerImport.unnamed')}
-          detail={row.vat ? t('producers.vat', { vat: row.vat }) : undefined}
+          detail={row.vat && row.field !== 'vat' ? t('producers.vat', { vat: row.vat }) : undefined}
         />
         <AppText variant="detail" color="textSecondary" tabular>
           {t('producerImport.rowNumber', { number: row.rowNumber })}

@@ -4,7 +4,7 @@ import { useState } from 'react';
 import { View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 
-import { IconButton, Notice, ProgressBar, RowText } from '../../../components';
+import { IconButton, Notice, RowText } from '../../../components';
 import { selectCompany, selectHasPermission } from '../../../redux/selectors/session';
 import { completeSetupSteps } from '../../../redux/thunks/admin';
 import { useTranslation } from '../../../translations';
@@ -46,8 +46,13 @@ const SetupChecklist = () => {
           onPress={() => setIsConfirmVisible(true)}
         />
       </View>
-      <View className="mx-4 mb-1 mt-2 rounded-full border border-outline">
-        <ProgressBar label={progressText} value={completedCount} max={SETUP_STEPS.length} />
+      <View className="mx-4 mb-1 mt-2 flex-row gap-1">
+        {SETUP_STEPS.map((step, index) => (
+          <View
+            key={step}
+            className={`h-1.5 flex-1 rounded-full ${index < completedCount ? 'bg-successFill' : 'bg-white'}`}
+          />
+        ))}
       </View>
       {SETUP_STEPS.map((step) => (
         <StepRow

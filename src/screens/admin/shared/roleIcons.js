@@ -1,5 +1,5 @@
 export const ROLE_ICONS = {
-  operator: 'scale',
+  operator: 'scale-balance',
   admin: 'shield-account-outline',
   accountant: 'calculator-variant-outline',
 };

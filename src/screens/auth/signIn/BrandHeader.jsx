@@ -1,26 +1,59 @@
 import { useState } from 'react';
 import { View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AppText, Button, Logo } from '../../../components';
 import { useTranslation } from '../../../translations';
 
-const MIN_HEIGHT_FOR_LARGE_LOGO = 190;
+const MIN_STACKED_HEIGHT = 190;
+const MIN_ROW_HEIGHT = 80;
+
+const StackedBrand = () => {
+  const { t } = useTranslation();
+
+  return (
+    <View className="absolute inset-0 items-center justify-center pb-6">
+      <Logo />
+      <AppText variant="headline" allowFontScaling={false} className="mt-2">
+        {t('common.appName')}
+      </AppText>
+      <AppText variant="input" numberOfLines={1} adjustsFontSizeToFit>
+        {t('auth.tagline')}
+      </AppText>
+    </View>
+  );
+};
+
+const RowBrand = () => {
+  const { t } = useTranslation();
+
+  return (
+    <View className="absolute inset-0 flex-row items-center gap-4 pb-5">
+      <Logo size={64} />
+      <View className="flex-1">
+        <AppText variant="largeTitle" allowFontScaling={false}>
+          {t('common.appName')}
+        </AppText>
+        <AppText numberOfLines={1} adjustsFontSizeToFit>
+          {t('auth.tagline')}
+        </AppText>
+      </View>
+    </View>
+  );
+};
 
 /**
- * Takes the height that the form leaves, and collapses to one row when the keyboard needs it.
+ * Fills the height that the form and the keyboard leave, with the largest logo that fits.
  * @param {{onLanguagePress: () => void}} props
  * @returns {import('react').ReactNode}
  */
 const BrandHeader = ({ onLanguagePress }) => {
   const { t, language } = useTranslation();
-  const insets = useSafeAreaInsets();
-  const [freeHeight, setFreeHeight] = useState(MIN_HEIGHT_FOR_LARGE_LOGO);
-  const isCollapsed = freeHeight < MIN_HEIGHT_FOR_LARGE_LOGO;
+  const [freeHeight, setFreeHeight] = useState(MIN_STACKED_HEIGHT);
+  const isCollapsed = freeHeight < MIN_ROW_HEIGHT;
   const languageName = t(`common.languages.${language}`);
 
   return (
-    <View className="grow bg-header px-5" style={{ paddingTop: insets.top }}>
+    <View className="grow bg-header px-5">
       <View className="min-h-16 flex-row items-center justify-end gap-3">
         {isCollapsed && (
           <>
@@ -42,17 +75,7 @@ const BrandHeader = ({ onLanguagePress }) => {
         className="grow"
         onLayout={({ nativeEvent }) => setFreeHeight(nativeEvent.layout.height)}
       >
-        {!isCollapsed && (
-          <View className="absolute inset-0 items-center justify-center pb-6">
-            <Logo />
-            <AppText variant="headline" className="mt-2">
-              {t('common.appName')}
-            </AppText>
-            <AppText variant="input" className="text-center">
-              {t('auth.tagline')}
-            </AppText>
-          </View>
-        )}
+        {!isCollapsed && (freeHeight < MIN_STACKED_HEIGHT ? <RowBrand /> : <StackedBrand />)}
       </View>
     </View>
   );

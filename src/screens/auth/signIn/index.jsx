@@ -1,5 +1,6 @@
 import { useRef } from 'react';
 import { ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useSelector } from 'react-redux';
 
 import { AppText, Button, Notice, Screen } from '../../../components';
@@ -21,6 +22,7 @@ import ServerLink from './ServerLink';
  */
 const SignInScreen = ({ navigation }) => {
   const { t } = useTranslation();
+  const insets = useSafeAreaInsets();
   const serverUrl = useSelector(selectServerUrl);
   const signOutCode = useSelector(selectSignOutCode);
   const pendingCount = useSelector(selectPendingCount);
@@ -32,6 +34,7 @@ const SignInScreen = ({ navigation }) => {
 
   return (
     <Screen bottomInset>
+      <View className="bg-header" style={{ height: insets.top }} />
       <ScrollView
         ref={scrollRef}
         bounces={false}

@@ -7,6 +7,7 @@ import { AppText, Avatar, MenuRow, Screen, ScreenHeader, SectionHeader } from '.
 import { selectCompany, selectUser } from '../../../redux/selectors/session';
 import { useTranslation } from '../../../translations';
 import { useAdapters } from '../../../utils/adaptersContext';
+import SyncIndicator from '../../sync/syncIndicator';
 import SignOutSheet from './SignOutSheet';
 
 const COMPANY_ROWS = [
@@ -31,7 +32,7 @@ const MenuScreen = ({ navigation }) => {
 
   return (
     <Screen>
-      <ScreenHeader title={t('menu.title')}>
+      <ScreenHeader title={t('menu.title')} right={<SyncIndicator />}>
         <View accessible className="flex-row items-center gap-3.5">
           <Avatar name={user.displayName} size={56} />
           <View className="flex-1">

@@ -6,12 +6,13 @@ import { useTranslation } from '../../../translations';
 import FormSelectField from '../../shared/formSelectField';
 import FormTextField from '../../shared/formTextField';
 import { EMAIL_INPUT_PROPS, getFieldProps } from '../../shared/inputProps';
+import VatField from './VatField';
 
 /**
- * @param {{form: import('react-hook-form').UseFormReturn, vatNotice: import('react').ReactNode}} props
+ * @param {{form: import('react-hook-form').UseFormReturn}} props Other props go to the VatField.
  * @returns {import('react').ReactNode}
  */
-const ProducerFields = ({ form, vatNotice }) => {
+const ProducerFields = ({ form, ...vatFieldProps }) => {
   const { t } = useTranslation();
 
   // Autofill would offer the operator's own details.
@@ -26,8 +27,7 @@ const ProducerFields = ({ form, vatNotice }) => {
       <SectionHeader title={t('producers.requiredFields')} />
       <View className="gap-4 p-5">
         <FormTextField {...getProps('name', 'vat')} autoCapitalize="words" />
-        <FormTextField {...getProps('vat')} keyboardType="number-pad" />
-        {vatNotice}
+        <VatField {...getProps('vat')} {...vatFieldProps} />
         <FormSelectField
           control={form.control}
           name="vatStatus"

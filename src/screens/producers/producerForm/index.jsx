@@ -13,7 +13,6 @@ import FormFooter from '../../shared/formFooter';
 import { useProducerForm } from './controller';
 import ProducerFields from './ProducerFields';
 import ProducerOverview from './ProducerOverview';
-import VatOwnerNotice from './VatOwnerNotice';
 
 /**
  * @param {import('@react-navigation/stack').StackScreenProps} props
@@ -57,14 +56,9 @@ const ProducerFormScreen = ({ navigation, route }) => {
       {producer ? <ProducerOverview producer={producer} hasReceipts={hasReceipts} /> : null}
       <ProducerFields
         form={form}
-        vatNotice={
-          <VatOwnerNotice
-            control={form.control}
-            producerId={producer?.id}
-            isPicking={Boolean(returnTo)}
-            onOpen={openVatOwner}
-          />
-        }
+        producerId={producer?.id}
+        isPicking={Boolean(returnTo)}
+        onOpenOwner={openVatOwner}
       />
       {producer && !producer.archived ? (
         <Button

@@ -51,9 +51,6 @@ const ProducersScreen = ({ navigation, route }) => {
       >
         <SearchField label={t('producers.search')} value={query} onChangeText={setQuery} />
       </ScreenHeader>
-      {producers.length > 0 && (
-        <SectionHeader title={t('common.producerCount', { count: producers.length })} />
-      )}
       <FlatList
         data={producers}
         renderItem={renderProducer}
@@ -63,14 +60,19 @@ const ProducersScreen = ({ navigation, route }) => {
         onRefresh={refresh.handlePress}
         contentContainerClassName="grow pb-32"
         ListHeaderComponent={
-          archivedCount > 0 && !isArchive && !isSearching ? (
-            <MenuRow
-              icon="archive-outline"
-              title={t('producers.archiveTitle')}
-              detail={t('common.producerCount', { count: archivedCount })}
-              onPress={() => navigation.push('Producers', { isArchive: true })}
-            />
-          ) : null
+          <>
+            {archivedCount > 0 && !isArchive && !isSearching && (
+              <MenuRow
+                icon="archive-outline"
+                title={t('producers.archiveTitle')}
+                detail={t('common.producerCount', { count: archivedCount })}
+                onPress={() => navigation.push('Producers', { isArchive: true })}
+              />
+            )}
+            {producers.length > 0 && (
+              <SectionHeader title={t('common.producerCount', { count: producers.length })} />
+            )}
+          </>
         }
         ListEmptyComponent={
           <EmptyList
