@@ -36,7 +36,7 @@ const NetCard = ({ values: { containerTareKg, tareKg, netKg, error }, onSave }) 
         className="min-h-12 flex-row items-center gap-2 rounded-md bg-card px-4 py-1 active:opacity-70"
       >
         <View className="flex-1">
-          <AppText variant="detail" color="textSecondary" tabular>
+          <AppText variant="detail" color="textSecondary">
             {t('weighing.tareWeight', { weight: formatKg(tareKg, 1) })}
           </AppText>
           <View className="flex-row items-center gap-1">

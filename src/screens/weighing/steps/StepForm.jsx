@@ -11,6 +11,7 @@ import {
   StatusChip,
 } from '../../../components';
 import { useFormat, useTranslation } from '../../../translations';
+import { useIsCompact } from '../../../utils/useIsCompact';
 import DiscardGuard from '../../shared/discardGuard';
 import ProducerRow from './ProducerRow';
 
@@ -41,6 +42,7 @@ const StepForm = ({
 }) => {
   const { t } = useTranslation();
   const { formatLongDayMonth } = useFormat();
+  const isCompact = useIsCompact();
 
   const handleChange = useEffectEvent(({ name, values }) => {
     if (!name) return;
@@ -74,14 +76,15 @@ const StepForm = ({
           <StatusChip icon="sprout-outline" label={t(`common.vatStatuses.${producer.vatStatus}`)} />
         }
       />
-      <View className="gap-4 p-5">
+      {/* On a small phone the notice goes last, so that both tare weights stay in view. */}
+      <View className={`gap-4 p-5 ${isCompact ? 'flex-col-reverse' : ''}`}>
         {draft.prefilledFromDay !== null && draft.step !== 'weighing' && (
           <Notice
             icon="history"
             message={t('weighing.prefilled', { day: formatLongDayMonth(draft.prefilledFromDay) })}
           />
         )}
-        {children}
+        <View className="gap-4">{children}</View>
       </View>
       {!onValidChange && <DiscardGuard control={form.control} />}
     </FormScreen>
