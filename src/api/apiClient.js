@@ -56,6 +56,9 @@ import * as z from 'zod';
  * @property {(file: UploadPart, params: object) => Result<'/admin/producer-imports'>} importProducers
  */
 
+// A file of 5 MB has to be uploaded, and up to 20,000 rows checked.
+const IMPORT_TIMEOUT_MS = 60_000;
+
 const healthSchema = z.object({ status: z.literal('ok') });
 const userListSchema = z.object({ users: z.array(userSchema) });
 
@@ -71,11 +74,11 @@ const jpegSchema = z.custom((body) => {
   return bytes[0] === 0xff && bytes[1] === 0xd8;
 });
 
-const createUploadConfig = (url, fieldName, uploadPart, params) => {
+const createUploadConfig = (url, fieldName, uploadPart) => {
   const data = new FormData();
   data.append(fieldName, uploadPart);
   // Without this header, axios labels React Native's FormData as URL-encoded.
-  return { method: 'post', url, params, data, headers: { 'Content-Type': 'multipart/form-data' } };
+  return { method: 'post', url, data, headers: { 'Content-Type': 'multipart/form-data' } };
 };
 
 /**
@@ -85,6 +88,11 @@ const createUploadConfig = (url, fieldName, uploadPart, params) => {
 export const createApiClient = ({ sendRequest }) => {
   const sendPost = (url, data, schema) => sendRequest({ method: 'post', url, data }, schema);
   const sendPut = (url, data, schema) => sendRequest({ method: 'put', url, data }, schema);
+  const sendImport = (url, file, params) =>
+    sendRequest(
+      { ...createUploadConfig(url, 'file', file), params, timeout: IMPORT_TIMEOUT_MS },
+      importReportSchema,
+    );
 
   return {
     checkHealth: (serverUrl) => sendRequest({ baseURL: serverUrl, url: '/health' }, healthSchema),
@@ -124,15 +132,7 @@ export const createApiClient = ({ sendRequest }) => {
     updateUser: (uid, data) =>
       sendRequest({ method: 'patch', url: `/admin/operators/${uid}`, data }, userSchema),
     dismissNotice: (id) => sendRequest({ method: 'delete', url: `/admin/notices/${id}` }),
-    previewImport: (file, params) =>
-      sendRequest(
-        createUploadConfig('/admin/producer-imports/preview', 'file', file, params),
-        importReportSchema,
-      ),
-    importProducers: (file, params) =>
-      sendRequest(
-        createUploadConfig('/admin/producer-imports', 'file', file, params),
-        importReportSchema,
-      ),
+    previewImport: (file, params) => sendImport('/admin/producer-imports/preview', file, params),
+    importProducers: (file, params) => sendImport('/admin/producer-imports', file, params),
   };
 };
