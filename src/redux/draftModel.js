@@ -129,12 +129,8 @@ export const getTareWeights = (draft, weighing) => ({
   containerTareKg: weighing.containerTareKg ?? draft.containerTareKg,
 });
 
-/**
- * @param {import('@kantari/core').Receipt} receipt
- * @param {'crateWeightKg' | 'containerTareKg'} name
- * @returns {number} The value that most of the receipt's bins have, the first bin's in a tie.
- */
-export const getMostFrequentTare = ({ weighings }, name) => {
+// In a tie, the first bin's value wins.
+const getMostFrequentTare = ({ weighings }, name) => {
   const values = weighings.map((weighing) => weighing[name]);
   const counts = values.map((value) => values.filter((other) => other === value).length);
   return values[counts.indexOf(Math.max(...counts))];

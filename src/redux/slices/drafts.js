@@ -25,7 +25,9 @@ const draftsSlice = createSlice({
     },
     draftUpdated: createDraftReducer((draft, { changes }) => {
       if (CRATE_WEIGHT_SOURCES.some((name) => name in changes && changes[name] !== draft[name])) {
-        draft.weighings = draft.weighings.map((weighing) => ({ ...weighing, crateWeightKg: null }));
+        [...draft.weighings, draft.entry, draft.undo?.weighing]
+          .filter(Boolean)
+          .forEach((weighing) => Object.assign(weighing, { crateWeightKg: null }));
       }
       Object.assign(draft, changes);
     }),
