@@ -14,6 +14,9 @@ export const receiptIssued = createAction('receiptIssued');
 /** Payload: `{ receipt, item }`, where `receipt` already reflects `item`. */
 export const receiptChanged = createAction('receiptChanged');
 
+/** Payload: `{ items, storedReceipts }`, where the items' receipts already reflect them. */
+export const correctionsRequeued = createAction('correctionsRequeued');
+
 /** Payload: `{ receiptId, draft }`. */
 export const receiptReopened = createAction('receiptReopened');
 

@@ -10,6 +10,7 @@ import { v4 as uuidv4 } from 'uuid';
  * @property {'producer' | 'receipt' | 'photo' | 'lostPhoto' | 'correction' | 'email' | 'review' | 'share'} kind
  * @property {string} recordId The receipt or producer that the item changes.
  * @property {string} producerId
+ * @property {string} [vat] On a producer item, that producer's VAT number before the change.
  * @property {object} payload The request body, which never changes once queued.
  * @property {string} [authorName]
  * @property {number} attempts
@@ -38,17 +39,20 @@ const compareByPriority = (a, b) =>
   a.sequence - b.sequence;
 
 /**
- * Lists the items that no earlier item of the same record, or of its producer, precedes.
+ * Lists the items that no earlier item of the same record, or of its producer, precedes. The server
+ * merges producers by VAT number, so the changes of the producers that hold one keep their order too.
  * @param {OutboxItem[]} items In sequence order.
  * @returns {OutboxItem[]} In the order in which to send them.
  */
 export const listSendableItems = (items) => {
-  const earlierRecordIds = new Set();
+  const earlierKeys = new Set();
   const sendableItems = [];
   for (const item of items) {
-    const isWaiting = earlierRecordIds.has(item.recordId) || earlierRecordIds.has(item.producerId);
+    const keys = [item.recordId, item.producerId, item.vat, item.payload.fields?.vat];
+    const isWaiting = keys.some((key) => earlierKeys.has(key));
     if (!isWaiting && !item.isBlocked) sendableItems.push(item);
-    earlierRecordIds.add(item.recordId);
+    earlierKeys.add(item.recordId);
+    if (item.vat) earlierKeys.add(item.vat);
   }
   return sendableItems.sort(compareByPriority);
 };
@@ -69,12 +73,8 @@ const markEmailPending = (receipt) => ({
  */
 export const applyReceiptItem = (receipt, { kind, payload, authorName }) => {
   switch (kind) {
-    case 'correction': {
-      // After a lost response, a pull delivers the correction while its item is still queued.
-      const isLogged = receipt.corrections.some(({ id }) => id === payload.id);
-      if (isLogged) return receipt;
+    case 'correction':
       return markEmailPending(applyCorrection(receipt, payload, { byName: authorName }));
-    }
     case 'email':
       return markEmailPending(receipt);
     case 'review':

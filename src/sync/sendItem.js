@@ -1,3 +1,5 @@
+import { producerFieldsSchema } from '@kantari/core';
+
 import { getPhotoPath } from '../storage/photoPaths';
 import { AppError } from '../utils/AppError';
 
@@ -32,16 +34,33 @@ const RECEIPT_REQUESTS = {
   lostPhoto: (api, { recordId, payload }) => api.reportLostPhoto(recordId, payload),
 };
 
-/**
- * @param {Transport} transport
- * @param {import('./outbox').OutboxItem} item
- * @returns {Promise<Partial<import('@kantari/core').SyncPage>>} The records in the acknowledgement.
- */
-export const sendItem = async (transport, item) => {
+const sendPayload = async (transport, item) => {
   if (item.kind === 'producer') return transport.api.changeProducer(item.payload);
   if (item.kind === 'photo') {
     await uploadPhoto(transport, item.payload);
     return {};
   }
   return { receipts: [await RECEIPT_REQUESTS[item.kind](transport.api, item)] };
+};
+
+/**
+ * @param {Transport} transport
+ * @param {import('./outbox').OutboxItem} item
+ * @param {import('@kantari/core').Producer} [producer] The item's, as the server last sent it.
+ * @returns {Promise<Partial<import('@kantari/core').SyncPage>>} The records in the acknowledgement.
+ */
+export const sendItem = async (transport, item, producer) => {
+  try {
+    return await sendPayload(transport, item);
+  } catch (error) {
+    const namesProducer = item.kind === 'receipt' || item.kind === 'producer';
+    if (error.code !== 'not_found' || !namesProducer || !producer) throw error;
+  }
+  // A server that was restored from a backup can lack the producer. If it has it, this is a replay.
+  await transport.api.changeProducer({
+    operation: 'create',
+    id: item.producerId,
+    fields: producerFieldsSchema.parse(producer),
+  });
+  return sendPayload(transport, item);
 };

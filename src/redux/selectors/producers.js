@@ -14,6 +14,10 @@ const RECENT_PRODUCER_COUNT = 6;
 const getSearchKey = weakMapMemoize(createSearchKey);
 const getSortEntry = weakMapMemoize((producer) => ({ producer, sortKey: foldText(producer.name) }));
 
+// An alias stands in for its producer while that is still on a later sync page.
+const resolveAlias = (producersById, producerId) =>
+  producersById[producersById[producerId]?.aliasOfId] ?? producersById[producerId];
+
 const selectProducerItems = createSelector(
   [selectOutboxItems],
   (items) => items.filter(({ kind }) => kind === 'producer'),
@@ -28,7 +32,7 @@ const selectProducersById = createSelector(
     if (items.length === 0) return serverProducers;
     const producersById = { ...serverProducers };
     for (const item of items) {
-      const id = producersById[item.recordId]?.aliasOfId ?? item.recordId;
+      const id = resolveAlias(producersById, item.recordId)?.id ?? item.recordId;
       producersById[id] = applyProducerItem(producersById[id], item);
     }
     return producersById;
@@ -41,12 +45,18 @@ const selectProducersById = createSelector(
  */
 export const selectProducerLookup = createSelector(
   [selectProducersById],
-  (producersById) => (producerId) =>
-    producersById[producersById[producerId]?.aliasOfId] ?? producersById[producerId],
+  (producersById) => (producerId) => resolveAlias(producersById, producerId),
 );
 
 /** @type {(state: RootState, producerId: string) => Producer | undefined} */
 export const selectProducer = (state, producerId) => selectProducerLookup(state)(producerId);
+
+/**
+ * Without the unsent changes.
+ * @type {(state: RootState, producerId: string) => Producer | undefined}
+ */
+export const selectServerProducer = (state, producerId) =>
+  resolveAlias(state.producers, producerId);
 
 /**
  * Sorted by name, archived producers included.

@@ -1,6 +1,12 @@
 import { createSlice, original } from '@reduxjs/toolkit';
 
-import { receiptChanged, receiptIssued, receiptReopened, recordsReceived } from '../actions';
+import {
+  correctionsRequeued,
+  receiptChanged,
+  receiptIssued,
+  receiptReopened,
+  recordsReceived,
+} from '../actions';
 
 // An item that already has a sequence replaces the stored one and keeps its position.
 const storeItems = (state, items) => {
@@ -30,6 +36,7 @@ const outboxSlice = createSlice({
     builder
       .addCase(receiptIssued, (state, { payload }) => storeItems(state, payload.items))
       .addCase(receiptChanged, (state, { payload }) => storeItems(state, [payload.item]))
+      .addCase(correctionsRequeued, (state, { payload }) => storeItems(state, payload.items))
       .addCase(recordsReceived, (state, { payload }) =>
         removeItems(state, payload.acknowledgedItemIds),
       )

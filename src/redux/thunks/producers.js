@@ -11,8 +11,14 @@ import { itemsQueued } from '../slices/outbox';
 /** @import { ProducerFields } from '@kantari/core' */
 /** @import { Thunk } from '../store' */
 
-const createProducerItem = (payload) =>
-  createOutboxItem({ kind: 'producer', recordId: payload.id, producerId: payload.id, payload });
+const createProducerItem = ({ id, vat }, change) =>
+  createOutboxItem({
+    kind: 'producer',
+    recordId: id,
+    producerId: id,
+    vat,
+    payload: { ...change, id },
+  });
 
 const queueItems =
   (createItems) =>
@@ -51,7 +57,7 @@ export const addProducer = (input) => async (dispatch) => {
   await dispatch(
     queueItems((state) => {
       assertVatIsFree(state, fields.vat, id);
-      return [createProducerItem({ operation: 'create', id, fields })];
+      return [createProducerItem({ id, vat: fields.vat }, { operation: 'create', fields })];
     }),
   );
   return id;
@@ -65,17 +71,17 @@ export const addProducer = (input) => async (dispatch) => {
  */
 export const updateProducer = (producerId, changes) =>
   queueItems((state) => {
-    const { id } = selectProducer(state, producerId);
+    const producer = selectProducer(state, producerId);
     const fields = producerFieldsSchema.partial().parse(changes);
-    if (Object.keys(fields).length === 0) return [];
-    const item = createProducerItem({ operation: 'update', id, fields });
-    if (!fields.vat) return [item];
-    assertVatIsFree(state, fields.vat, id);
-    return [...repairBlockedVatEdits(state, id, fields.vat), item];
+    if (fields.vat) assertVatIsFree(state, fields.vat, producer.id);
+    // The form may already show the right number, from an edit that waits behind the blocked one.
+    const repairedItems = repairBlockedVatEdits(state, producer.id, fields.vat ?? producer.vat);
+    if (Object.keys(fields).length === 0) return repairedItems;
+    return [...repairedItems, createProducerItem(producer, { operation: 'update', fields })];
   });
 
-const createArchiveItem = (id, archived) =>
-  createProducerItem({ operation: 'update', id, fields: { archived } });
+const createArchiveItem = (producer, archived) =>
+  createProducerItem(producer, { operation: 'update', fields: { archived } });
 
 /**
  * Deletes a producer without receipts, and archives one that has some.
@@ -84,11 +90,11 @@ const createArchiveItem = (id, archived) =>
  */
 export const removeProducer = (producerId) =>
   queueItems((state) => {
-    const { id } = selectProducer(state, producerId);
+    const producer = selectProducer(state, producerId);
     return [
-      selectHasReceipts(state, id)
-        ? createArchiveItem(id, true)
-        : createProducerItem({ operation: 'delete', id }),
+      selectHasReceipts(state, producer.id)
+        ? createArchiveItem(producer, true)
+        : createProducerItem(producer, { operation: 'delete' }),
     ];
   });
 
@@ -97,4 +103,4 @@ export const removeProducer = (producerId) =>
  * @returns {Thunk}
  */
 export const restoreProducer = (producerId) =>
-  queueItems(() => [createArchiveItem(producerId, false)]);
+  queueItems((state) => [createArchiveItem(selectProducer(state, producerId), false)]);

@@ -8,6 +8,7 @@ import {
 } from '../../sync/retryPolicy';
 import { sendItem } from '../../sync/sendItem';
 import { selectOutboxItems, selectRecordItems } from '../selectors/outbox';
+import { selectServerProducer } from '../selectors/producers';
 import { selectHasPermission, selectUser } from '../selectors/session';
 import { networkChanged, syncEnded, syncScheduled, syncStarted } from '../slices/connection';
 import { itemFailed, itemsQueued } from '../slices/outbox';
@@ -26,20 +27,21 @@ const describeFailure = (item, error, now) => ({
   isBlocked: isPermanentError(error),
 });
 
+// Resolves to whether the server was reachable.
 const pushItem =
   (item) =>
   async (dispatch, getState, { api, clock, commit, files }) => {
+    const transport = { api, files, scopeId: getState().session.scopeId };
     let records;
     try {
-      records = await sendItem({ api, files, scopeId: getState().session.scopeId }, item);
+      records = await sendItem(transport, item, selectServerProducer(getState(), item.producerId));
     } catch (error) {
       if (isAuthenticationError(error)) throw error;
       await commit(itemFailed(describeFailure(item, error, clock.now())));
-      // Every further item would wait for its own timeout.
-      if (error.code === 'server_unreachable') throw error;
-      return;
+      return error.code !== 'server_unreachable';
     }
     await dispatch(receiveRecords(records, { acknowledgedItem: item }));
+    return true;
   };
 
 const pushOutbox =
@@ -55,7 +57,10 @@ const pushOutbox =
     };
     for (let item = await findNextItem(); item; item = await findNextItem()) {
       attemptedIds.add(item.id);
-      await dispatch(pushItem(item));
+      const isServerReachable = await dispatch(pushItem(item));
+      // Every further item would wait for its own timeout. The pull is still tried, since it can
+      // succeed on a signal that is too weak for a photo.
+      if (!isServerReachable) return;
     }
   };
 

@@ -5,7 +5,7 @@ import { voidReceipt } from '../../../src/redux/thunks/receipts';
 import { loadReceipt } from '../../../src/redux/thunks/records';
 import { syncNow } from '../../../src/redux/thunks/sync';
 import { clearUndo, confirmEntry, removeWeighing } from '../../../src/redux/thunks/weighings';
-import { weighDraft } from '../../support/storeDriver';
+import { listHistoryRows, weighDraft } from '../../support/storeDriver';
 import { issueOffline, setUpPhone } from './setUpPhone';
 
 const evictAfter15Days = ({ clock, store }) => {
@@ -79,4 +79,15 @@ describe('photo files', () => {
 
     expect(api.listRequests('GET /photos/:checksum')).toHaveLength(1);
   });
+});
+
+it("pulls other phones' receipts while a photo upload keeps timing out", async () => {
+  const phone = await setUpPhone();
+  await issueOffline(phone);
+  phone.api.dropRequest('POST /weighings/:id/photo', { count: 100 });
+  phone.api.addReceipt();
+
+  await phone.store.dispatch(syncNow());
+
+  expect(listHistoryRows(phone.store)).toHaveLength(2);
 });

@@ -1,6 +1,7 @@
 import { selectPendingCount } from '../../../src/redux/selectors/outbox';
 import { selectProducer, selectProducers } from '../../../src/redux/selectors/producers';
-import { addProducer, updateProducer } from '../../../src/redux/thunks/producers';
+import { addProducer, removeProducer, updateProducer } from '../../../src/redux/thunks/producers';
+import { receiveRecords } from '../../../src/redux/thunks/records';
 import { syncNow } from '../../../src/redux/thunks/sync';
 import { buildProducerFields } from '../../fakeApi/builders.mjs';
 import { listHistoryRows } from '../../support/storeDriver';
@@ -60,5 +61,74 @@ describe('producer sync', () => {
 
     expect(selectPendingCount(store.getState())).toBe(0);
     expect(api.listProducers()[0]).toMatchObject({ vat: '147258367', address: 'Kalamata' });
+  });
+
+  it('unblocks an edit to a taken VAT number on Save when a later edit corrected it', async () => {
+    const { api, producer, store } = await setUpPhone();
+    await store.dispatch(updateProducer(producer.id, { vat: '123456783' }));
+    await store.dispatch(updateProducer(producer.id, { vat: '147258367' }));
+    api.addProducer({ vat: '123456783' });
+    await store.dispatch(syncNow());
+
+    await store.dispatch(updateProducer(producer.id, {}));
+    await store.dispatch(syncNow());
+
+    expect(selectPendingCount(store.getState())).toBe(0);
+  });
+
+  it('shows an unsent edit of an alias whose producer is on a later sync page', async () => {
+    const { api, producer, store } = await setUpPhone();
+    await store.dispatch(updateProducer(producer.id, { address: 'Kalamata' }));
+    const alias = { ...producer, aliasOfId: api.addProducer().id };
+
+    await store.dispatch(receiveRecords({ producers: [alias] }));
+
+    expect(selectProducer(store.getState(), producer.id)).toMatchObject({
+      name: 'Nikos Papadakis',
+      address: 'Kalamata',
+    });
+  });
+});
+
+describe('a producer change that fails once', () => {
+  const syncWithOneFailure = async ({ api, store }) => {
+    api.failRequest('POST /producers', { status: 503 });
+    await store.dispatch(syncNow());
+    await store.dispatch(syncNow());
+  };
+
+  it("does not book a new producer's receipt to the one that had its VAT number", async () => {
+    const { api, producer, store } = await setUpPhone();
+    await store.dispatch(updateProducer(producer.id, { vat: '123456783' }));
+    const id = await store.dispatch(addProducer(buildProducerFields({ vat: producer.vat })));
+    await issueOffline({ store, producer: { id } });
+
+    await syncWithOneFailure({ api, store });
+
+    expect(api.listReceipts()).toMatchObject([{ producerId: id }]);
+  });
+
+  it('does not delete a producer that was added again afterwards', async () => {
+    const { api, producer, store } = await setUpPhone();
+    await store.dispatch(removeProducer(producer.id));
+    await store.dispatch(addProducer(buildProducerFields({ name: 'Maria', vat: producer.vat })));
+
+    await syncWithOneFailure({ api, store });
+
+    expect(selectProducers(store.getState())).toMatchObject([{ name: 'Maria' }]);
+  });
+
+  it('does not overwrite a later edit that was made after its producer was merged', async () => {
+    const { api, store } = await setUpPhone();
+    const aliasId = await store.dispatch(addProducer(buildProducerFields({ vat: '123456783' })));
+    await store.dispatch(updateProducer(aliasId, { address: 'Sparta' }));
+    const { id } = api.addProducer({ vat: '123456783' });
+    api.failRequest('POST /producers', { nth: 2, status: 503 });
+    await store.dispatch(syncNow());
+
+    await store.dispatch(updateProducer(id, { address: 'Kalamata' }));
+    await store.dispatch(syncNow());
+
+    expect(selectProducer(store.getState(), id).address).toBe('Kalamata');
   });
 });

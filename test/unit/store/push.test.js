@@ -6,12 +6,14 @@ import { selectHasNothingToCheck } from '../../../src/redux/selectors/receipts';
 import { selectSignOutCode } from '../../../src/redux/selectors/session';
 import { selectDaySummary } from '../../../src/redux/selectors/summary';
 import { selectPendingRecords } from '../../../src/redux/selectors/sync';
+import { updateDraft } from '../../../src/redux/thunks/drafts';
 import { issueReceipt, reopenReceipt } from '../../../src/redux/thunks/issuing';
-import { correctWeighing, sendWithoutPhoto } from '../../../src/redux/thunks/receipts';
+import { sendWithoutPhoto } from '../../../src/redux/thunks/receipts';
 import { loadReceipt } from '../../../src/redux/thunks/records';
 import { signOut } from '../../../src/redux/thunks/session';
 import { retryRecord, syncNow } from '../../../src/redux/thunks/sync';
 import { listHistoryRows, signInAndSync } from '../../support/storeDriver';
+import { correctFirstBin } from './correctFirstBin';
 import { issueOffline, setUpPhone } from './setUpPhone';
 
 const setUpUnsentReceipt = async (grossWeightsKg) => {
@@ -19,24 +21,11 @@ const setUpUnsentReceipt = async (grossWeightsKg) => {
   return { ...phone, receiptId: await issueOffline(phone, grossWeightsKg) };
 };
 
-const correctFirstBin = async ({ store, receiptId }, newKg) => {
-  const {
-    weighings: [weighing],
-  } = await store.dispatch(loadReceipt(receiptId));
-  await store.dispatch(
-    correctWeighing(receiptId, {
-      ...weighing,
-      weighingId: weighing.id,
-      newKg,
-      reason: 'scale misread',
-    }),
-  );
-};
-
 describe('acknowledgements', () => {
   it('stores one receipt, number and email after a lost response', async () => {
     const { api, store } = await setUpUnsentReceipt();
     api.dropResponse('POST /receipts');
+    api.dropRequest('GET /sync');
 
     await store.dispatch(syncNow());
     await store.dispatch(syncNow());
@@ -72,7 +61,7 @@ describe('acknowledgements', () => {
   it("applies an offline correction after another phone's", async () => {
     const phone = await setUpUnsentReceipt();
     await phone.store.dispatch(syncNow());
-    await correctFirstBin(phone, 480);
+    await correctFirstBin(phone.store, phone.receiptId, 480);
     phone.api.addCorrection(phone.api.getReceipt(phone.receiptId), { newKg: 490 });
 
     await phone.store.dispatch(syncNow());
@@ -88,7 +77,7 @@ describe('acknowledgements', () => {
 
   it('keeps an unsent correction when a pull delivers the receipt without it', async () => {
     const phone = await setUpUnsentReceipt();
-    await correctFirstBin(phone, 480);
+    await correctFirstBin(phone.store, phone.receiptId, 480);
     phone.api.failRequest('POST /corrections', { status: 503 });
 
     await phone.store.dispatch(syncNow());
@@ -187,20 +176,49 @@ describe('a receipt that the server refuses', () => {
 
   it('reopens as a draft with its corrections applied', async () => {
     const phone = await setUpBlockedReceipt();
-    await correctFirstBin(phone, 480);
+    await correctFirstBin(phone.store, phone.receiptId, 480);
 
     await phone.store.dispatch(reopenReceipt(phone.receiptId));
 
     expect(selectOpenDrafts(phone.store.getState())).toMatchObject([{ totals: { netKg: 480 } }]);
     expect(listHistoryRows(phone.store)).toEqual([]);
   });
+});
 
-  it('cannot be issued twice when an earlier attempt had reached the server', async () => {
-    const { api, receiptId, store } = await setUpUnsentReceipt();
-    api.dropResponse('POST /receipts');
+describe('a refused receipt whose earlier attempt had reached the server', () => {
+  const setUpBlockedReplay = async () => {
+    const phone = await setUpUnsentReceipt();
+    phone.api.dropRequest('GET /sync', { count: 2 });
+    phone.api.dropResponse('POST /receipts');
+    await phone.store.dispatch(syncNow());
+    phone.api.failRequest('POST /receipts', { status: 404, body: 'Proxy error' });
+    await phone.store.dispatch(syncNow());
+    return phone;
+  };
+
+  it('leaves the outbox when a pull delivers it', async () => {
+    const { store } = await setUpBlockedReplay();
+
     await store.dispatch(syncNow());
-    api.failRequest('POST /receipts', { status: 404, body: 'Proxy error' });
+
+    expect(selectPendingRecords(store.getState())).toMatchObject([{ items: [{ kind: 'photo' }] }]);
+  });
+
+  it('stays blocked once it is issued again with other content', async () => {
+    const { receiptId, store } = await setUpBlockedReplay();
+    await store.dispatch(reopenReceipt(receiptId));
+    await store.dispatch(updateDraft(receiptId, { crateWeightKg: 3 }));
+    await store.dispatch(issueReceipt(receiptId));
+
     await store.dispatch(syncNow());
+
+    expect(selectPendingRecords(store.getState())).toMatchObject([
+      { blockedItem: { lastError: { code: 'id_conflict' } } },
+    ]);
+  });
+
+  it('cannot be issued twice', async () => {
+    const { api, receiptId, store } = await setUpBlockedReplay();
 
     const draft = await store.dispatch(reopenReceipt(receiptId));
     await store.dispatch(issueReceipt(draft.id));
