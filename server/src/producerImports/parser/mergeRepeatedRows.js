@@ -3,6 +3,7 @@ import { rejectRow } from './parseRow.js';
 /** @import { ParsedRow, RejectedRow } from './parseRow.js' */
 
 const mergeGroup = (rows) => {
+  if (rows.length === 1) return rows;
   const fields = Object.fromEntries(rows.flatMap((row) => Object.entries(row.fields)));
   const isConsistent = rows.every((row) =>
     Object.entries(row.fields).every(([field, value]) => value === fields[field]),
