@@ -10,6 +10,7 @@ export default {
   toDate: 'Έως %{date}',
   allProducers: 'Όλοι οι παραγωγοί',
   allProducts: 'Όλα τα προϊόντα',
+  allStatuses: 'Όλες οι καταστάσεις',
   moreProducers: 'Πληκτρολογήστε για αναζήτηση σε %{count} ακόμη.',
   noProducerMatches: 'Δεν βρέθηκε παραγωγός. Ελέγξτε την ορθογραφία.',
   status: 'Κατάσταση',

@@ -16,7 +16,6 @@ export default {
   showOutbox: 'Δείτε τι περιμένει',
   revocationTitle: 'Αποσυνδέθηκε: %{userName}',
   revocationMessage: {
-    zero: 'Στο τηλέφωνο %{deviceName} (%{devicePrefix}) δεν έμεινε τίποτα για αποστολή.',
     one: 'Στο τηλέφωνο %{deviceName} (%{devicePrefix}) έμεινε %{count} εγγραφή. Θα σταλεί μόλις συνδεθεί εκεί χειριστής ή διαχειριστής.',
     other:
       'Στο τηλέφωνο %{deviceName} (%{devicePrefix}) έμειναν %{count} εγγραφές. Θα σταλούν μόλις συνδεθεί εκεί χειριστής ή διαχειριστής.',

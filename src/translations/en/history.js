@@ -10,6 +10,7 @@ export default {
   toDate: 'Until %{date}',
   allProducers: 'All producers',
   allProducts: 'All products',
+  allStatuses: 'All statuses',
   moreProducers: 'Type to search %{count} more.',
   noProducerMatches: 'No producer matches. Check the spelling.',
   status: 'Status',

@@ -16,7 +16,6 @@ export default {
   showOutbox: 'See what is waiting',
   revocationTitle: '%{userName} was signed out',
   revocationMessage: {
-    zero: 'Nothing unsent remains on the phone %{deviceName} (%{devicePrefix}).',
     one: '%{count} unsent record remains on the phone %{deviceName} (%{devicePrefix}). It goes out when an operator or admin signs in there.',
     other:
       '%{count} unsent records remain on the phone %{deviceName} (%{devicePrefix}). They go out when an operator or admin signs in there.',

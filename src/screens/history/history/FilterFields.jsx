@@ -1,7 +1,7 @@
-import { Pressable, View } from 'react-native';
+import { Pressable } from 'react-native';
 import { useSelector } from 'react-redux';
 
-import { AppText, ChipGroup, Icon, SelectField } from '../../../components';
+import { AppText, Icon, SelectField } from '../../../components';
 import FieldFrame from '../../../components/inputs/fieldFrame';
 import { selectProducer } from '../../../redux/selectors/producers';
 import { selectProducts } from '../../../redux/selectors/products';
@@ -59,15 +59,12 @@ const FilterFields = ({ filter, onChange, onSearchProducer }) => {
         options={[{ value: null, label: t('history.allProducts') }, ...productOptions]}
         onChange={(productId) => onChange({ productId })}
       />
-      <View className="gap-2">
-        <AppText variant="label">{t('history.status')}</AppText>
-        <ChipGroup
-          label={t('history.status')}
-          value={filter.status ?? null}
-          options={[{ value: null, label: t('common.all') }, ...statusOptions]}
-          onChange={(status) => onChange({ status })}
-        />
-      </View>
+      <SelectField
+        label={t('history.status')}
+        value={filter.status ?? null}
+        options={[{ value: null, label: t('history.allStatuses') }, ...statusOptions]}
+        onChange={(status) => onChange({ status })}
+      />
     </>
   );
 };

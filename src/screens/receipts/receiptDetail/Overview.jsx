@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 
-import { AppText, Avatar, Icon, RowText, StatusChip } from '../../../components';
+import { AppText, Avatar, Icon, StatusChip } from '../../../components';
 import { useFormat, useTranslation } from '../../../translations';
 import { STYLES_BY_REASON } from '../shared/reasonChips';
 
@@ -38,15 +38,26 @@ const Overview = ({ receipt, isJustIssued }) => {
       )}
       <View className="flex-row items-center gap-3.5 px-5 py-4">
         <Avatar name={producer.name} />
-        <RowText
-          title={producer.name}
-          detail={size ? `${product.name} · ${size.label}` : product.name}
-        />
-        <View className="max-w-[50%] items-end gap-1">
-          <AppText variant="title" tabular className="text-right">
-            {format.formatKg(receipt.netTotalKg)}
-          </AppText>
-          <StatusChip {...getStatusChip(t, format, receipt)} />
+        <View className="flex-1 gap-1">
+          <View className="flex-row flex-wrap items-center justify-between gap-x-3">
+            <AppText variant="rowTitle" numberOfLines={4} className="max-w-full">
+              {producer.name}
+            </AppText>
+            <AppText variant="title" tabular>
+              {format.formatKg(receipt.netTotalKg)}
+            </AppText>
+          </View>
+          <View className="flex-row flex-wrap items-center justify-between gap-x-3 gap-y-1">
+            <AppText
+              variant="detail"
+              color="textSecondary"
+              numberOfLines={3}
+              className="max-w-full"
+            >
+              {size ? `${product.name} · ${size.label}` : product.name}
+            </AppText>
+            <StatusChip {...getStatusChip(t, format, receipt)} />
+          </View>
         </View>
       </View>
     </>

@@ -5,6 +5,7 @@ import { Button, ListRow, SectionHeader } from '../../../components';
 import { selectOpenDrafts } from '../../../redux/selectors/drafts';
 import { selectHasPermission } from '../../../redux/selectors/session';
 import { useFormat, useTranslation } from '../../../translations';
+import { truncateName } from '../../receipts/shared/truncateName';
 import { openDraft } from '../../shared/openDraft';
 
 const describeDraft = (t, formatKg, { product, weighings, totals }) => {
@@ -12,7 +13,7 @@ const describeDraft = (t, formatKg, { product, weighings, totals }) => {
     weighings.length > 0
       ? `${t('common.binCount', { count: weighings.length })} · ${formatKg(totals.netKg)}`
       : t('summary.noBinsYet');
-  return product ? `${product.name} · ${progress}` : progress;
+  return product ? `${truncateName(product.name)} · ${progress}` : progress;
 };
 
 /** @returns {import('react').ReactNode} The phone's drafts, for a role that can continue them. */

@@ -7,6 +7,7 @@ import { ListRow } from '../../../../components';
 import { selectIsOnline } from '../../../../redux/selectors/sync';
 import { useFormat, useTranslation } from '../../../../translations';
 import { getReasonChip, listVisibleReasons } from '../reasonChips';
+import { truncateName } from '../truncateName';
 
 const formatIssueTime = (format, { issuedAt, issuedOn, year }, currentDay) => {
   if (issuedOn === currentDay) return format.formatTime(issuedAt);
@@ -33,7 +34,7 @@ const ReceiptListRow = ({ row, currentDay }) => {
     <ListRow
       avatarName={row.producerName}
       title={row.producerName}
-      detail={`${row.productName} · ${getReceiptNumber(row)}`}
+      detail={`${truncateName(row.productName)} · ${getReceiptNumber(row)}`}
       value={format.formatKg(row.netTotalKg)}
       subValue={formatIssueTime(format, row, currentDay)}
       chips={reasons.map((reason) => getReasonChip(reason, { t, format, row, isOnline }))}
