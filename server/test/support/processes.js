@@ -59,7 +59,8 @@ export const startServer = async (environment) => {
   };
   try {
     const url = await waitUntil(() => {
-      if (child.exitCode !== null) throw new Error(`The server exited:\n${getOutput()}`);
+      const status = child.exitCode ?? child.signalCode;
+      if (status !== null) throw new Error(`The server exited with ${status}:\n${getOutput()}`);
       return /"url":"([^"]+)","msg":"Server listening"/.exec(getOutput())?.[1];
     });
     return { url, getOutput, stop };
