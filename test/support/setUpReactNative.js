@@ -20,3 +20,12 @@ Error.stackTraceLimit = 10;
 const warnSpy = jest.spyOn(console, 'warn').mockImplementation();
 Reflect.get(jest.requireActual('react-native'), 'InteractionManager');
 warnSpy.mockRestore();
+
+// fontkit keeps the setTimeout that it finds on import, so a PDF would ignore fake timers.
+jest.mock('@pdf-lib/fontkit', () => {
+  const currentSetTimeout = global.setTimeout;
+  global.setTimeout = (...args) => global.setTimeout(...args);
+  const fontkit = jest.requireActual('@pdf-lib/fontkit');
+  global.setTimeout = currentSetTimeout;
+  return fontkit;
+});
