@@ -8,18 +8,19 @@ import { Company } from './company.model.js';
 const INCREMENT_VERSION_SQL = `
   UPDATE companies
   SET sync_version =
-    greatest(sync_version + 1, (extract(epoch FROM clock_timestamp()) * 1000)::bigint)
+    greatest(sync_version + $2, (extract(epoch FROM clock_timestamp()) * 1000)::bigint)
   WHERE id = $1
   RETURNING sync_version`;
 
 /**
  * Takes the company's row lock until the end of the transaction.
  * @param {Required<ReadContext>} context
- * @returns {Promise<number>} The company's new version.
+ * @param {number} [versionCount] The number of consecutive versions to reserve.
+ * @returns {Promise<number>} The company's new version, which is the last reserved one.
  */
-export const incrementVersion = async ({ companyId, transaction }) => {
+export const incrementVersion = async ({ companyId, transaction }, versionCount = 1) => {
   const [[row]] = await Company.sequelize.query(INCREMENT_VERSION_SQL, {
-    bind: [companyId],
+    bind: [companyId, versionCount],
     transaction,
   });
   return Number(row.sync_version);

@@ -12,6 +12,19 @@ export const toNumber = (value) => (value === null ? null : Number(value));
  */
 export const toTimestamp = (value) => (value === null ? null : new Date(value).toISOString());
 
+/**
+ * @param {typeof import('sequelize').Model} model
+ * @param {object} row Values by attribute name. Other keys are ignored.
+ * @returns {object} Values by column name, as `json_populate_record` takes them.
+ */
+export const toColumns = (model, row) => {
+  const columns = {};
+  for (const { field, fieldName } of Object.values(model.getAttributes())) {
+    columns[field] = row[fieldName];
+  }
+  return columns;
+};
+
 const NumberColumn = (type) =>
   Column({
     type,

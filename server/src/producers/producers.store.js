@@ -1,8 +1,7 @@
-import { producerFieldsSchema } from '@kantari/core';
 import { Op } from 'sequelize';
 
 import { incrementVersion } from '../companies/companies.store.js';
-import { toNumber, toTimestamp } from '../database/columns.js';
+import { toColumns, toNumber, toTimestamp } from '../database/columns.js';
 import { createNotFoundError } from '../http/apiError.js';
 import { Producer } from './producer.model.js';
 
@@ -10,7 +9,15 @@ import { Producer } from './producer.model.js';
 
 const BATCH_ROW_COUNT = 100;
 const LIVE_CONDITION = { deleted: false, aliasOfId: null };
-const UPSERT_ATTRIBUTES = [...producerFieldsSchema.keyof().options, 'updatedAt', 'version'];
+
+const UPSERT_PRODUCERS_SQL = `
+  INSERT INTO producers SELECT * FROM json_populate_recordset(NULL::producers, $1)
+  ON CONFLICT (id) DO UPDATE SET
+    name = excluded.name, vat = excluded.vat, tax_office = excluded.tax_office,
+    address = excluded.address, email = excluded.email, phone = excluded.phone,
+    plate = excluded.plate, vat_status = excluded.vat_status,
+    accounting_code = excluded.accounting_code,
+    updated_at = excluded.updated_at, version = excluded.version`;
 
 /**
  * @param {ReadContext} context
@@ -88,12 +95,15 @@ export const restoreProducer = async (context, id) => {
  */
 export const saveProducers = async (context, producers) => {
   const { companyId, transaction } = context;
-  for (let offset = 0; offset < producers.length; offset += BATCH_ROW_COUNT) {
-    const stamp = { companyId, version: await incrementVersion(context), updatedAt: new Date() };
-    const batch = producers.slice(offset, offset + BATCH_ROW_COUNT);
-    await Producer.bulkCreate(
-      batch.map((producer) => ({ ...producer, ...stamp })),
-      { updateOnDuplicate: UPSERT_ATTRIBUTES, returning: false, transaction },
-    );
-  }
+  const batchCount = Math.ceil(producers.length / BATCH_ROW_COUNT);
+  const firstVersion = (await incrementVersion(context, batchCount)) - batchCount + 1;
+  const sharedValues = { companyId, archived: false, deleted: false, updatedAt: new Date() };
+  const rows = producers.map((producer, index) => {
+    const version = firstVersion + Math.floor(index / BATCH_ROW_COUNT);
+    return toColumns(Producer, { ...producer, ...sharedValues, version });
+  });
+  await Producer.sequelize.query(UPSERT_PRODUCERS_SQL, {
+    bind: [JSON.stringify(rows)],
+    transaction,
+  });
 };

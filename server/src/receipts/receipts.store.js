@@ -1,3 +1,4 @@
+import { toColumns } from '../database/columns.js';
 import { createNotFoundError } from '../http/apiError.js';
 import { Correction } from './correction.model.js';
 import { Receipt } from './receipt.model.js';
@@ -26,14 +27,6 @@ const ISSUE_STATE_SQL = `
 const INSERT_RECEIPT_SQL = `
   WITH receipt AS (INSERT INTO receipts SELECT * FROM json_populate_record(NULL::receipts, $1))
   INSERT INTO weighings SELECT * FROM json_populate_recordset(NULL::weighings, $2)`;
-
-const toColumns = (model, row) => {
-  const columns = {};
-  for (const { field, fieldName } of Object.values(model.getAttributes())) {
-    columns[field] = row[fieldName];
-  }
-  return columns;
-};
 
 const findRowsByReceiptId = async (model, receiptIds, options) => {
   const rows = await model.findAll({ ...options, where: { receiptId: receiptIds }, raw: true });
