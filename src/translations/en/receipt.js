@@ -6,7 +6,7 @@ export default {
   corrections: 'Corrections',
   quotedReason: '“%{reason}”',
   reason: 'Reason',
-  reasonHint: 'At least %{count} characters. The producer sees it on the PDF.',
+  reasonHint: 'At least %{count} characters. It appears on the PDF.',
 
   actions: {
     share: 'Share',
@@ -111,7 +111,7 @@ export default {
     title: 'Correction',
     chooseBin: 'Choose the bin to correct',
     binTitle: 'Correct bin %{number}',
-    tareHint: 'Changing the tare keeps the gross and changes the net.',
+    tareHint: 'A new tare changes the net, not the gross.',
     newTotal: 'New receipt total',
     oldTotal: 'Was %{weight}',
     consequence: 'Saving creates revision %{revision} and a corrected PDF for the producer.',

@@ -109,6 +109,16 @@ describe('Mark as reviewed', () => {
     expect(screen.getByText('Nothing to check')).toBeOnTheScreen();
   });
 
+  it('does not pass the second tap of a double tap to Resend', async () => {
+    const { api } = await renderReceipt({ expectedKg: 400 });
+    fireEvent.press(screen.getByRole('button', { name: 'Mark as reviewed' }));
+    await advanceTimers(150);
+
+    await pressControl('Resend');
+
+    expect(api.listEmails()).toHaveLength(1);
+  });
+
   it('stays available when it could not be stored', async () => {
     const { controls } = await renderReceipt({ expectedKg: 400 });
     controls.failWrite();

@@ -1,10 +1,10 @@
 import { useDeferredValue, useMemo, useState } from 'react';
 import { View } from 'react-native';
-import { useSelector } from 'react-redux';
 
 import { AppText, MenuRow, SearchField } from '../../../components';
-import { searchProducers, selectProducers } from '../../../redux/selectors/producers';
+import { searchProducers } from '../../../redux/selectors/producers';
 import { useTranslation } from '../../../translations';
+import { useSearchableProducers } from '../../shared/hooks/useSearchableProducers';
 import ProducerRow from '../../weighing/steps/ProducerRow';
 
 // A sheet's content is not virtualised.
@@ -17,7 +17,7 @@ const MAX_ROW_COUNT = 20;
  */
 const ProducerPicker = ({ onSelect }) => {
   const { t } = useTranslation();
-  const producers = useSelector(selectProducers);
+  const producers = useSearchableProducers();
   const [query, setQuery] = useState('');
   const listQuery = useDeferredValue(query);
   const matches = useMemo(

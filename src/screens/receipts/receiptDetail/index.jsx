@@ -14,6 +14,7 @@ import ActionMenu from './ActionMenu';
 import { useReceiptActions } from './controller';
 import CorrectionLog from './CorrectionLog';
 import Details from './Details';
+import DoubleTapGuard from './DoubleTapGuard';
 import EmailSheet from './EmailSheet';
 import Overview from './Overview';
 import PdfPreview from './PdfPreview';
@@ -98,7 +99,9 @@ const ReceiptDetail = ({ receipt, isJustIssued }) => {
         windowSize={5}
         {...refreshProps}
       />
-      <ActionBar actions={actions} isJustIssued={isJustIssued} hasEmail={email !== null} />
+      <DoubleTapGuard layoutKey={[receipt.revision, ...Object.keys(actions)].join()}>
+        <ActionBar actions={actions} isJustIssued={isJustIssued} hasEmail={email !== null} />
+      </DoubleTapGuard>
       <EmailSheet {...emailSheetProps} />
       <ConfirmSheet {...confirmSheetProps} />
     </Screen>
