@@ -50,8 +50,8 @@ const REPLAY_EVENT_NAMES = { '/receipts': 'replay.receipt', '/corrections': 'rep
 /**
  * @typedef {object} FaultyNetwork
  * @property {import('axios').AxiosAdapter} httpAdapter
- * @property {(faultNames: (string | null)[]) => void} setFaults One for each of the next requests,
- *   where null lets a request through.
+ * @property {(faultNames: (string | null)[], firstUrl?: string) => void} setFaults One for each of
+ *   the next requests, where null lets one through. With `firstUrl`, they start at a request to it.
  * @property {() => string[]} listRefusals The server's unexpected error responses.
  * @property {() => Promise<void>} waitForResponses Of the requests in progress.
  */
@@ -66,6 +66,7 @@ export const createFaultyNetwork = (serverUrls, countEvent) => {
   const acceptedBodies = new Set();
   const refusals = [];
   let upcomingFaultNames = [];
+  let triggerUrl = null;
   let responses = [];
   let nextServerIndex = 0;
 
@@ -105,7 +106,8 @@ export const createFaultyNetwork = (serverUrls, countEvent) => {
 
   return {
     httpAdapter: (config) => {
-      const faultName = upcomingFaultNames.shift();
+      if (config.url === triggerUrl) triggerUrl = null;
+      const faultName = triggerUrl ? null : upcomingFaultNames.shift();
       if (faultName) countEvent(`fault.${faultName}`);
       const response = faultName
         ? FAULTS[faultName](config, forwardRequest)
@@ -113,7 +115,8 @@ export const createFaultyNetwork = (serverUrls, countEvent) => {
       responses.push(response);
       return response;
     },
-    setFaults: (faultNames) => {
+    setFaults: (faultNames, firstUrl = null) => {
+      triggerUrl = firstUrl;
       upcomingFaultNames = [...faultNames];
     },
     listRefusals: () => refusals,
