@@ -87,14 +87,12 @@ const READERS = {
 };
 
 /**
- * Exports in English and reads the file back with another library than the one that wrote it.
+ * Reads an English export with another library than the one that wrote it.
  * @param {string} format
- * @param {object[]} receipts
- * @param {object} [overrides] Other arguments of `buildExport`.
+ * @param {Uint8Array} content
  * @returns {Promise<object[]>} The main columns, with the same keys and types in every format.
  */
-export const roundTripReceipts = async (format, receipts, overrides) => {
-  const { content } = await exportReceipts(format, receipts, overrides);
+export const readExportRows = async (format, content) => {
   const rows = await READERS[format](Buffer.from(content));
   return rows.map((row) => ({
     ...row,
@@ -105,3 +103,12 @@ export const roundTripReceipts = async (format, receipts, overrides) => {
     netKg: Number(row.netKg),
   }));
 };
+
+/**
+ * @param {string} format
+ * @param {object[]} receipts
+ * @param {object} [overrides] Other arguments of `buildExport`.
+ * @returns {ReturnType<typeof readExportRows>}
+ */
+export const roundTripReceipts = async (format, receipts, overrides) =>
+  readExportRows(format, (await exportReceipts(format, receipts, overrides)).content);
