@@ -1,5 +1,5 @@
 import { toGrams, toKg } from '@kantari/core';
-import { createSelector, weakMapMemoize } from '@reduxjs/toolkit';
+import { createSelector, lruMemoize, weakMapMemoize } from '@reduxjs/toolkit';
 
 import { filterDays, selectDays } from './receipts';
 import { selectCompany } from './session';
@@ -41,6 +41,19 @@ const summarizeRows = weakMapMemoize((rows) => {
   };
 });
 
+const collectProducerIds = lruMemoize(
+  (...daySummaries) => new Set(daySummaries.flatMap(({ producerIds }) => producerIds)),
+  // Today, the season, a producer and an export range can be mounted at once.
+  { maxSize: 4 },
+);
+
+// A new receipt changes only the latest day, so the producers of the earlier days are memoised.
+const countProducers = ([latestSummary, ...earlierSummaries]) => {
+  const earlierIds = collectProducerIds(...earlierSummaries);
+  const newIds = new Set(latestSummary?.producerIds.filter((id) => !earlierIds.has(id)));
+  return earlierIds.size + newIds.size;
+};
+
 /**
  * @param {Day} day
  * @returns {number}
@@ -55,9 +68,7 @@ export const summarizeDays = (days) => {
   const daySummaries = days.map(({ rows }) => summarizeRows(rows));
   const sumField = (name) => daySummaries.reduce((sum, summary) => sum + summary[name], 0);
   const totalsByProductId = new Map();
-  const producerIds = new Set();
   for (const summary of daySummaries) {
-    summary.producerIds.forEach((producerId) => producerIds.add(producerId));
     summary.totalsByProductId.forEach(({ netGrams, receiptCount }, productId) =>
       addProductTotal(totalsByProductId, productId, netGrams, receiptCount),
     );
@@ -67,7 +78,7 @@ export const summarizeDays = (days) => {
     netKg: toKg(sumField('netGrams')),
     receiptCount: sumField('receiptCount'),
     weighingCount: sumField('weighingCount'),
-    producerCount: producerIds.size,
+    producerCount: countProducers(daySummaries),
     products: [...totalsByProductId]
       .map(([productId, { netGrams, receiptCount }]) => ({
         productId,
