@@ -10,6 +10,7 @@ import { selectDays } from './receipts';
 /** @import { RootState } from '../rootReducer' */
 
 const RECENT_PRODUCER_COUNT = 6;
+const INDEX_BATCH_SIZE = 250;
 
 const getSearchKey = weakMapMemoize(createSearchKey);
 const getSortEntry = weakMapMemoize((producer) => ({ producer, sortKey: foldText(producer.name) }));
@@ -66,9 +67,29 @@ export const selectProducers = createSelector([selectProducersById], (producersB
   Object.values(producersById)
     .filter((producer) => !producer.deleted && !producer.aliasOfId)
     .map((producer) => getSortEntry(producer))
-    .sort((a, b) => Number(a.sortKey > b.sortKey) - Number(a.sortKey < b.sortKey))
+    .sort((a, b) => (a.sortKey < b.sortKey ? -1 : Number(a.sortKey !== b.sortKey)))
     .map(({ producer }) => producer),
 );
+
+/**
+ * Computes the search keys in the background, a batch at a time, so that the first keystroke does
+ * not have to.
+ * @param {Producer[]} producers
+ * @returns {() => void} Cancels the remaining batches.
+ */
+export const startSearchIndexing = (producers) => {
+  let timerId;
+  const scheduleBatch = (start) => {
+    if (start >= producers.length) return;
+    timerId = setTimeout(() => {
+      const end = start + INDEX_BATCH_SIZE;
+      producers.slice(start, end).forEach((producer) => getSearchKey(producer));
+      scheduleBatch(end);
+    }, 0);
+  };
+  scheduleBatch(0);
+  return () => clearTimeout(timerId);
+};
 
 /**
  * @param {Producer[]} producers

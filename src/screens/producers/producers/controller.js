@@ -1,7 +1,7 @@
 import { useDeferredValue, useMemo, useState } from 'react';
-import { useSelector } from 'react-redux';
 
-import { searchProducers, selectProducers } from '../../../redux/selectors/producers';
+import { searchProducers } from '../../../redux/selectors/producers';
+import { useSearchableProducers } from '../../shared/hooks/useSearchableProducers';
 
 /**
  * A search of the main list also finds archived producers, after the active ones.
@@ -9,7 +9,7 @@ import { searchProducers, selectProducers } from '../../../redux/selectors/produ
  * @returns {{query: string, setQuery: (query: string) => void, isSearching: boolean, producers: import('@kantari/core').Producer[], archivedCount: number}}
  */
 export const useProducerList = (isArchive) => {
-  const allProducers = useSelector(selectProducers);
+  const allProducers = useSearchableProducers();
   const [query, setQuery] = useState('');
   const deferredQuery = useDeferredValue(query.trim());
 

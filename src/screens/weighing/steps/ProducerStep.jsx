@@ -12,19 +12,16 @@ import {
   SearchField,
   SectionHeader,
 } from '../../../components';
-import {
-  searchProducers,
-  selectProducers,
-  selectRecentProducers,
-} from '../../../redux/selectors/producers';
+import { searchProducers, selectRecentProducers } from '../../../redux/selectors/producers';
 import { useTranslation } from '../../../translations';
+import { useSearchableProducers } from '../../shared/hooks/useSearchableProducers';
 import ProducerRow from './ProducerRow';
 
 const renderSectionHeader = ({ section }) => <SectionHeader title={section.title} />;
 
 const useProducerSections = (query) => {
   const { t } = useTranslation();
-  const producers = useSelector(selectProducers);
+  const producers = useSearchableProducers();
   const recentProducers = useSelector(selectRecentProducers);
 
   return useMemo(() => {
