@@ -2,7 +2,7 @@ import * as fileSystem from '@dr.pogodin/react-native-fs';
 import { Platform } from 'react-native';
 import { v4 as createUuid } from 'uuid';
 
-import { decodeBase64, encodeBase64 } from './base64';
+import { decodeBase64, writeAsBase64 } from './base64';
 import { deletePath, toAbsolutePath, toFileUri } from './filePaths';
 
 // Android's share sheet can expose only files under the cache directory.
@@ -74,7 +74,8 @@ export const files = {
     if (typeof content === 'string') {
       await fileSystem.writeFile(filePath, content, 'utf8');
     } else {
-      await fileSystem.writeFile(filePath, encodeBase64(content), 'base64');
+      await fileSystem.writeFile(filePath, '', 'utf8');
+      await writeAsBase64(content, (part) => fileSystem.appendFile(filePath, part, 'base64'));
     }
     return toFileUri(filePath);
   },

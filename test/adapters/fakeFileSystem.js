@@ -57,6 +57,10 @@ export const writeFile = jest.fn(async (path, content, encoding) => {
   disk.addFile(path, Buffer.from(content, encoding));
 });
 
+export const appendFile = jest.fn(async (path, content, encoding) => {
+  disk.addFile(path, Buffer.concat([getEntry(path).content, Buffer.from(content, encoding)]));
+});
+
 export const moveFile = jest.fn(async (sourcePath, destinationPath) => {
   getEntry(posix.dirname(destinationPath));
   if (entries.has(destinationPath)) throw new Error(`File already exists: ${destinationPath}`);
