@@ -1,1 +1,2 @@
 export { buildExport, EXPORT_FORMATS } from './buildExport';
+export { assertRowCountIsAllowed } from './rowLimit';

@@ -1,7 +1,7 @@
 import { getReceiptNumber, hasPhoto } from '@kantari/core';
 import { FONT_FILE_NAMES, renderReceiptPdf } from '@kantari/core/pdf';
 
-import { buildExport } from '../../exports';
+import { assertRowCountIsAllowed, buildExport } from '../../exports';
 import { filterDays, selectDays } from '../selectors/receipts';
 import { selectCompany, selectHasPermission, selectLanguage } from '../selectors/session';
 import { ensurePhotoFile } from './photos';
@@ -97,6 +97,8 @@ export const shareFile =
 export const exportReceipts = (options) => async (dispatch, getState) => {
   const state = getState();
   const rows = filterDays(selectDays(state), options.range).flatMap((day) => day.rows);
+  const weighingCount = rows.reduce((sum, row) => sum + row.weighingCount, 0);
+  assertRowCountIsAllowed(options.format, weighingCount);
   const file = await buildExport({
     ...options,
     receiptIds: rows.map(({ id }) => id).reverse(),

@@ -38,6 +38,8 @@ export default {
   receipt_void: 'This receipt is void and cannot be changed.',
   receipt_not_blocked: 'This receipt is being sent again. Wait a moment.',
   producer_email_missing: 'This producer has no email. Add one, or share the PDF.',
+  export_too_many_rows:
+    'An XLSX file holds up to 50,000 weighings. Choose a shorter period, or export as CSV.',
   import_too_large: 'The file exceeds the limit of 5 MB. Split it into smaller files.',
   import_too_many_rows: 'The file exceeds the limit of 20,000 rows. Split it into smaller files.',
   import_not_utf8:
