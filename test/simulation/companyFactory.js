@@ -76,6 +76,8 @@ export const openCompanyFactory = async (backend, servers) => {
   const password = randomUUID();
   const passwordHash = await argon2.hash(password, CHEAP_HASH_OPTIONS);
   const pool = new Pool({ connectionString: backend.databaseUrl, max: 2 });
+  // An interrupt drops the database under the pool's idle connections.
+  pool.on('error', () => {});
 
   const hasNoJobs = async (companyId) =>
     (await pool.query('SELECT FROM pgboss.job WHERE data @> $1', [{ companyId }])).rowCount === 0;

@@ -8,9 +8,11 @@ import { build } from 'vite';
 import * as z from 'zod';
 
 import { buildServer } from '../../dev/services/server.mjs';
+import { startBackend } from '../support/harness/backend.mjs';
 
 const USAGE = 'npm run test:simulation -- [--runs N] [--seed S] [--servers N] [--outages]';
 const PROGRESS_INTERVAL = 50;
+const INTERRUPT_EXIT_CODE = 130;
 
 const flagsSchema = z.object({
   runs: z.coerce.number().int().positive().default(100),
@@ -57,15 +59,18 @@ const importSimulation = async () => {
 const { runs, seed, servers, outages } = parseFlags();
 const [{ runSimulation }] = await Promise.all([importSimulation(), buildServer()]);
 
+const backend = await startBackend();
+process.once('SIGINT', () => backend.stop().finally(() => process.exit(INTERRUPT_EXIT_CODE)));
+
 printLine(`runs=${runs} seed=${seed} servers=${servers} outages=${outages}`);
 const startTime = performance.now();
-const { passedRunCount, failures, eventCounts } = await runSimulation({
+const { passedRunCount, failures, eventCounts } = await runSimulation(backend, {
   runCount: runs,
   seed,
   serverCount: servers,
   hasOutages: outages,
   onRunPassed: (count) => count % PROGRESS_INTERVAL === 0 && printLine(`${count} runs passed`),
-});
+}).finally(backend.stop);
 const durationSeconds = Math.round((performance.now() - startTime) / 1000);
 
 for (const name of Object.keys(eventCounts).sort()) {

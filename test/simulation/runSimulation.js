@@ -1,6 +1,5 @@
 import fc from 'fast-check';
 
-import { startBackend } from '../support/harness/backend.mjs';
 import { commandsArbitrary } from './commands';
 import { openCompanyFactory } from './companyFactory';
 import { checkInvariants } from './invariants';
@@ -34,6 +33,7 @@ const describeFailure = ({ seed, counterexample, errorInstance }) =>
 
 /**
  * Runs random command sequences, each in a company of its own, and stops after a failure.
+ * @param {import('../support/harness/backend.mjs').TestBackend} backend
  * @param {object} options
  * @param {number} options.runCount
  * @param {number} options.seed Of the first run. Each further run takes the next integer.
@@ -43,13 +43,10 @@ const describeFailure = ({ seed, counterexample, errorInstance }) =>
  * @returns {Promise<{passedRunCount: number, failures: string[], eventCounts: Record<string, number>}>}
  *   `eventCounts` has the actions that succeeded and the faults that fired.
  */
-export const runSimulation = async ({
-  runCount,
-  seed,
-  serverCount = 1,
-  hasOutages = false,
-  onRunPassed,
-}) => {
+export const runSimulation = async (
+  backend,
+  { runCount, seed, serverCount = 1, hasOutages = false, onRunPassed },
+) => {
   const report = { passedRunCount: 0, failures: [], eventCounts: {} };
   const countEvent = (name) => {
     report.eventCounts[name] = (report.eventCounts[name] ?? 0) + 1;
@@ -74,23 +71,18 @@ export const runSimulation = async ({
     }
   };
 
-  const backend = await startBackend();
-  let companyFactory;
-  let stopOutages;
-  try {
-    const servers = [backend.server];
-    while (servers.length < serverCount) servers.push(await backend.addServer());
-    companyFactory = await openCompanyFactory(backend, servers);
-    if (hasOutages) stopOutages = startOutages(backend, servers, countEvent);
+  const servers = [backend.server];
+  while (servers.length < serverCount) servers.push(await backend.addServer());
+  const companyFactory = await openCompanyFactory(backend, servers);
+  const property = fc.asyncProperty(commandsArbitrary, async (commands) =>
+    executeCommands(commands, await companyFactory.createCompany(), countEvent),
+  );
 
-    const property = fc.asyncProperty(commandsArbitrary, async (commands) =>
-      executeCommands(commands, await companyFactory.createCompany(), countEvent),
-    );
-    await Promise.all(
-      Array.from({ length: CONCURRENT_RUN_COUNT }, () => runRemainingSeeds(property)),
-    );
-    return report;
-  } finally {
-    await Promise.all([stopOutages?.(), companyFactory?.close()]).finally(backend.stop);
-  }
+  const stopOutages = hasOutages ? startOutages(backend, servers, countEvent) : null;
+  await Promise.all(
+    Array.from({ length: CONCURRENT_RUN_COUNT }, () => runRemainingSeeds(property)),
+  );
+  await companyFactory.close();
+  await stopOutages?.();
+  return report;
 };

@@ -1,3 +1,4 @@
+import { startBackend } from '../support/harness/backend.mjs';
 import { runSimulation } from './runSimulation';
 
 const SIMULATION_TIMEOUT_MS = 600_000;
@@ -22,6 +23,7 @@ const EVENT_NAMES = [
   'fault.issueWithWrongClock',
   'fault.restart',
   'fault.revokedSession',
+  'replay.correction',
   'replay.receipt',
 ];
 
@@ -41,7 +43,8 @@ describe.each([
   let report;
 
   beforeAll(async () => {
-    report = await runSimulation(options);
+    const backend = await startBackend();
+    report = await runSimulation(backend, options).finally(backend.stop);
   }, SIMULATION_TIMEOUT_MS);
 
   it('keep every invariant in every run', () => {
