@@ -32,6 +32,8 @@ const draftsSlice = createSlice({
       Object.assign(draft, changes);
     }),
     entryOpened: createDraftReducer((draft, { weighingId }) => {
+      // The photo that is still being compressed would be attached to this bin.
+      if (draft.isCapturing) return;
       const weighing = draft.weighings.find(({ id }) => id === weighingId);
       draft.entry ??= weighing ? toEntry(weighing) : createEntry(draft, weighingId);
     }),

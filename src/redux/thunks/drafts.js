@@ -1,7 +1,9 @@
+import { v5 as uuidv5 } from 'uuid';
+
 import { AppError } from '../../utils/AppError';
 import { copyReceiptToDraft, createDraft } from '../draftModel';
 import { selectProducer } from '../selectors/producers';
-import { findLatestRow, selectDays } from '../selectors/receipts';
+import { findLatestRow, selectDays, selectReceiptRow } from '../selectors/receipts';
 import { draftCreated, draftDeleted, draftUpdated } from '../slices/drafts';
 import { listPhotoChecksums, releasePhotos } from './photos';
 import { loadReceipt } from './records';
@@ -93,14 +95,22 @@ export const startDraftForAnotherProduct =
   };
 
 /**
- * Opens a draft with the bins and photos of a void receipt.
+ * Opens a draft with the bins and photos of a void receipt. Rejects with the code
+ * `already_reissued` once that draft has been issued.
  * @param {import('@kantari/core').Receipt} receipt
  * @returns {Thunk<Draft>}
  */
 export const reissueAsCopy =
   (receipt) =>
-  (dispatch, getState, { getTimestamp }) =>
-    dispatch(saveNewDraft(copyReceiptToDraft(receipt, getTimestamp())));
+  async (dispatch, getState, { getTimestamp }) => {
+    // Every phone derives the same id, so the server accepts only one copy of a delivery.
+    const id = uuidv5('copy', receipt.id);
+    if (selectReceiptRow(getState(), id)) {
+      throw new AppError('already_reissued', `Receipt id=${receipt.id} was reissued as id=${id}`);
+    }
+    const draft = getState().drafts[id] ?? { ...copyReceiptToDraft(receipt, getTimestamp()), id };
+    return dispatch(saveNewDraft(draft));
+  };
 
 /**
  * @param {string} draftId

@@ -127,6 +127,7 @@ export const reopenReceipt =
         applyReceiptItem,
         createReceipt(firstItem.payload, firstItem.authorName),
       );
+      if (receipt.isVoid) throw new AppError('receipt_void', `Receipt id=${receiptId} is void`);
       draft = copyReceiptToDraft(receipt, receipt.createdAt);
       // With the same id, an attempt whose response was lost cannot lead to a second receipt.
       if (firstItem.lastError.code !== 'id_conflict') draft.id = receiptId;

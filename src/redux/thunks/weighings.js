@@ -105,3 +105,12 @@ export const undoChange = (draftId) => commitDraftAction(changeUndone({ draftId 
  * @returns {Thunk}
  */
 export const clearUndo = (draftId) => updateDraft(draftId, { undo: null });
+
+/**
+ * @param {string} draftId
+ * @returns {Thunk<boolean>} Whether the draft has an entry that no failed write can take back.
+ */
+export const hasStoredEntry =
+  (draftId) =>
+  async (dispatch, getState, { getCommittedState }) =>
+    Boolean((await getCommittedState()).drafts[draftId]?.entry);
