@@ -13,7 +13,12 @@ export const hasPhoto = ({ photoChecksum, isPhotoLost }) => photoChecksum !== nu
 // An unreachable reader leaves readConfidence null, which is not a refusal.
 const isReadingRefused = ({ readKg, readConfidence }) => readKg === null && readConfidence !== null;
 
-const hasConflictingLateReading = (weighing) =>
+/**
+ * @param {Pick<import('./schemas/receipts.js').Weighing, 'grossKg' | 'readKg' | 'readConfidence' | 'readState' | 'isReadingReplaced'>} weighing
+ * @returns {boolean} Whether a confident reading that the operator did not see differs from the
+ *   typed weight.
+ */
+export const hasConflictingLateReading = (weighing) =>
   weighing.readState === 'manual' &&
   !weighing.isReadingReplaced &&
   weighing.readKg !== null &&
