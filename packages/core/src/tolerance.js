@@ -22,7 +22,8 @@ export const getToleranceBand = ({ expectedKg, actualKg, tolerancePct }) => {
  * @typedef {object} Deviation
  * @property {'green' | 'amber' | 'red'} band
  * @property {number} kg Negative for a shortfall.
- * @property {number} pct Rounded to one decimal, and never negative.
+ * @property {number} pct Never negative. Rounded to one decimal, and upwards where the nearest
+ *   value would lie within a limit that was exceeded.
  */
 
 /**
@@ -32,8 +33,12 @@ export const getToleranceBand = ({ expectedKg, actualKg, tolerancePct }) => {
 export const getDeviation = (weights) => {
   if (weights.expectedKg === null) return null;
   const kg = sumKg([weights.actualKg, -weights.expectedKg]);
-  const pct = Math.round((Math.abs(kg) / weights.expectedKg) * 1000) / 10;
-  return { band: getToleranceBand(weights), kg, pct };
+  const band = getToleranceBand(weights);
+  const permille = (Math.abs(kg) / weights.expectedKg) * 1000;
+  const nearestPct = Math.round(permille) / 10;
+  const exceededPct = weights.tolerancePct * (band === 'red' ? 2 : 1);
+  const contradictsBand = band !== 'green' && nearestPct <= exceededPct;
+  return { band, kg, pct: contradictsBand ? Math.ceil(permille) / 10 : nearestPct };
 };
 
 /**

@@ -30,6 +30,8 @@ describe('getDeviation', () => {
   it.each([
     ['an excess', 1050, { band: 'amber', kg: 50, pct: 5 }],
     ['a shortfall', 881.7, { band: 'red', kg: -118.3, pct: 11.8 }],
+    ['an excess just over the tolerance', 1030.4, { band: 'amber', kg: 30.4, pct: 3.1 }],
+    ['a shortfall just over twice the tolerance', 939.9, { band: 'red', kg: -60.1, pct: 6.1 }],
   ])('describes %s', (_, actualKg, expectedDeviation) => {
     expect(getDeviation({ expectedKg: 1000, actualKg, tolerancePct: 3 })).toEqual(
       expectedDeviation,
