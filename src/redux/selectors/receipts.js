@@ -2,7 +2,7 @@ import { getPlateKey, getReceiptNumber } from '@kantari/core';
 import { createSelector, weakMapMemoize } from '@reduxjs/toolkit';
 
 import { mergeRows, toReceiptRow } from '../receiptRows';
-import { selectItemsByRecordId, selectPendingCount, selectRecordItems } from './outbox';
+import { selectItemsByRecordId, selectPendingCount } from './outbox';
 
 /** @import { ReceiptRow } from '../receiptRows' */
 /** @import { RootState } from '../rootReducer' */
@@ -14,10 +14,6 @@ const getUploadReason = (items) => {
   if (items.some(({ isBlocked }) => isBlocked)) return 'upload_blocked';
   return items.some(({ kind }) => kind !== 'review' && kind !== 'share') ? 'not_uploaded' : null;
 };
-
-/** @type {(state: RootState, receiptId: string) => 'upload_blocked' | 'not_uploaded' | null} */
-export const selectUploadReason = (state, receiptId) =>
-  getUploadReason(selectRecordItems(state, receiptId));
 
 const toUnsyncedRow = weakMapMemoize((receipt, uploadReason) => {
   const row = toReceiptRow(receipt);
@@ -71,8 +67,12 @@ const hasStatus = (row, status) => {
   return row.status === status;
 };
 
-// Hyphens are optional, and a Greek keyboard gives look-alike letters, as it does in plates.
-const createNumberPattern = (query) => new RegExp([...getPlateKey(query)].join('-?'), 'i');
+const createNumberPattern = (query) => {
+  // Hyphens are optional, and a Greek keyboard gives look-alike letters, as it does in plates.
+  const key = getPlateKey(query);
+  // A few digits match only the last part, since the year would match every receipt.
+  return new RegExp(/^\d{1,4}$/.test(key) ? `${key}\\d*$` : [...key].join('-?'), 'i');
+};
 
 /**
  * @param {Day[]} days
