@@ -1,8 +1,9 @@
-import { readFile } from 'node:fs/promises';
+import { once } from 'node:events';
+import { Worker } from 'node:worker_threads';
 
 import { getReceiptNumber } from '@kantari/core';
-import { FONT_FILE_NAMES, renderReceiptPdf } from '@kantari/core/pdf';
 import { Dependencies, Injectable } from '@nestjs/common';
+import PQueue from 'p-queue';
 
 import { TransactionsService } from '../database/transactions.service.js';
 import { shrinkJpeg } from '../media/images.js';
@@ -13,25 +14,30 @@ import { getReceipt } from './receipts.store.js';
 const MAX_TOTAL_PHOTO_BYTES = 13_000_000;
 const MAX_PHOTO_BYTES = 500_000;
 
-const readFont = (fileName) =>
-  readFile(new URL(import.meta.resolve(`@kantari/core/fonts/${fileName}`)));
+const THREAD_URL = new URL('./pdfThread.js', import.meta.url);
 
 /** Renders a receipt's PDF on demand, so it always shows the latest revision. */
 @Injectable()
 @Dependencies(TransactionsService, MediaService)
 export class ReceiptPdfService {
+  threadQueue = new PQueue({ concurrency: 1 });
+
+  thread = null;
+
   constructor(transactions, media) {
     this.transactions = transactions;
     this.media = media;
   }
 
-  async onModuleInit() {
-    this.fonts = {
-      regular: await readFont(FONT_FILE_NAMES.regular),
-      bold: await readFont(FONT_FILE_NAMES.bold),
-    };
+  async onApplicationShutdown() {
+    await this.thread?.terminate();
   }
 
+  /**
+   * @param {{companyId: string}} caller
+   * @param {string} receiptId
+   * @returns {Promise<{fileName: string, content: Buffer}>}
+   */
   async getPdf({ companyId }, receiptId) {
     const receipt = await this.transactions.read(companyId, (context) =>
       getReceipt(context, receiptId),
@@ -56,7 +62,24 @@ export class ReceiptPdfService {
       const jpeg = await this.media.loadPhoto(companyId, checksum);
       photos.set(checksum, await shrinkJpeg(jpeg, maxBytes));
     }
-    const { bytes } = await renderReceiptPdf({ receipt, photos, fonts: this.fonts });
+    const bytes = await this.threadQueue.add(() => this.renderOnThread({ receipt, photos }));
     return { fileName: `${getReceiptNumber(receipt)}.pdf`, content: Buffer.from(bytes) };
+  }
+
+  /**
+   * @param {{receipt: import('@kantari/core').Receipt, photos: Map<string, Buffer>}} input
+   * @returns {Promise<Uint8Array>}
+   */
+  async renderOnThread(input) {
+    this.thread ??= new Worker(THREAD_URL);
+    this.thread.postMessage(input);
+    try {
+      const [bytes] = await once(this.thread, 'message');
+      return bytes;
+    } catch (error) {
+      // An error ends the thread, so the next PDF starts a new one.
+      this.thread = null;
+      throw error;
+    }
   }
 }
