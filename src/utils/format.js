@@ -49,7 +49,7 @@ export const createFormatters = (language, timeZone) => {
 
   return {
     formatNumber: (value, minimumDecimals) => formatNumber(value, language, minimumDecimals),
-    formatKg: (kg, minimumDecimals) => `${formatNumber(kg, language, minimumDecimals)} kg`,
+    formatKg: (kg, minimumDecimals) => `${formatNumber(kg, language, minimumDecimals)}\u00A0kg`,
     formatPercent: (percent) => `${formatNumber(percent, language)}%`,
     formatTime,
     formatDayMonth,

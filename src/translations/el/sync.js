@@ -32,7 +32,7 @@ export default {
   failedTitle: 'Ο συγχρονισμός απέτυχε',
   nextAttempt: 'Επόμενη προσπάθεια στις %{time}.',
   lastSynced: 'Συγχρονίστηκε στις %{dateTime}',
-  tryNow: 'Δοκιμή τώρα',
+  tryNow: 'Συγχρονισμός τώρα',
   waiting: 'Αναμονή',
   blocked: 'Σταμάτησε',
   waitingForProducer: 'Θα σταλεί μετά τα στοιχεία του παραγωγού.',

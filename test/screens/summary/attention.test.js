@@ -84,7 +84,7 @@ describe('an open draft', () => {
     await pressControl('Back');
   });
 
-  it('is listed above the badge', () => {
+  it('is listed together with the badge', () => {
     expect(screen.getByText('Olives · 2 bins · 618 kg')).toBeOnTheScreen();
     expect(screen.getByText('Nothing to check')).toBeOnTheScreen();
   });

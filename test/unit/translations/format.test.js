@@ -7,7 +7,7 @@ const greek = createFormatters('el', 'Europe/Athens');
 
 describe('createFormatters', () => {
   it('writes a weight with Greek separators', () => {
-    expect(greek.formatKg(1234.5)).toBe('1.234,5 kg');
+    expect(greek.formatKg(1234.5)).toBe('1.234,5\u00A0kg');
   });
 
   it('writes an instant in the time zone of the company', () => {

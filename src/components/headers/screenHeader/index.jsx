@@ -21,7 +21,9 @@ const ScreenHeader = ({ title, subtitle, onBack, right, children }) => {
 
   return (
     <View className="bg-header" style={{ paddingTop: insets.top }}>
-      <View className={`min-h-16 flex-row items-center gap-1 py-2 ${onBack ? 'px-2' : 'px-5'}`}>
+      <View
+        className={`min-h-16 flex-row items-center gap-1 py-2 ${onBack ? 'pl-2' : 'pl-5'} ${onBack && right ? 'pr-2' : 'pr-5'}`}
+      >
         {onBack ? <IconButton icon="arrow-left" label={t('common.back')} onPress={onBack} /> : null}
         <View className="flex-1">
           <AppText role="heading" variant={onBack ? 'heading' : 'title'} numberOfLines={2}>

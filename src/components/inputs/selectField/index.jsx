@@ -85,6 +85,7 @@ const SelectField = ({
         <AppText
           accessible={false}
           variant="input"
+          numberOfLines={2}
           color={selectedOption ? 'text' : 'textSecondary'}
           className="flex-1"
         >

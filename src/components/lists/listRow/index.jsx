@@ -1,14 +1,15 @@
 import { Pressable, View } from 'react-native';
 
+import { useHasLargeText } from '../../../themes';
 import { useAsyncPress } from '../../../utils/useAsyncPress';
 import AppText from '../../basics/appText';
 import Avatar from '../../basics/avatar';
 import Icon from '../../basics/icon';
 import StatusChip from '../../indicators/statusChip';
-import RowText from '../rowText';
+import SplitLine from '../../layout/splitLine';
 
 /**
- * The row of a receipt, producer, user or bin.
+ * The row of a receipt, producer, user or bin. With large system text it has no avatar.
  * @param {object} props
  * @param {string} props.title
  * @param {string} [props.detail]
@@ -16,7 +17,8 @@ import RowText from '../rowText';
  * @param {string} [props.avatarName]
  * @param {import('react').ReactNode} [props.leading]
  * @param {string} [props.value]
- * @param {string} [props.subValue]
+ * @param {string} [props.subValue] Ends the line of `detail`.
+ * @param {import('react').ReactNode} [props.badge] Ends the line of `title`, in place of `value`.
  * @param {boolean} [props.struck] Strikes the value through, for a void receipt.
  * @param {{ label: string, tone?: string, icon?: string }[]} [props.chips]
  * @param {import('react').ReactNode} [props.trailing]
@@ -33,6 +35,7 @@ const ListRow = ({
   leading,
   value,
   subValue,
+  badge,
   struck = false,
   chips = [],
   trailing,
@@ -42,7 +45,18 @@ const ListRow = ({
   ...containerProps
 }) => {
   const { isPending, handlePress } = useAsyncPress(onPress);
+  const hasLargeText = useHasLargeText();
   const Container = onPress ? Pressable : View;
+  const valueText = value && (
+    <AppText variant="value" className={struck ? 'line-through' : ''}>
+      {value}
+    </AppText>
+  );
+  const subValueText = subValue && (
+    <AppText variant="detail" color="textSecondary">
+      {subValue}
+    </AppText>
+  );
 
   return (
     <Container
@@ -50,25 +64,22 @@ const ListRow = ({
       {...(onPress && { role: 'button', 'aria-busy': isPending, onPress: handlePress })}
       {...containerProps}
     >
-      {avatarName ? <Avatar name={avatarName} /> : leading}
+      {avatarName && !hasLargeText ? <Avatar name={avatarName} /> : leading}
       <View className="flex-1 gap-1">
-        <View className={`flex-row gap-3 ${subValue ? 'items-start' : 'items-center'}`}>
-          <RowText title={title} detail={detail} color={titleColor} />
-          {value || subValue ? (
-            <View className="max-w-[50%] items-end">
-              {value ? (
-                <AppText variant="value" className={`text-right ${struck ? 'line-through' : ''}`}>
-                  {value}
-                </AppText>
-              ) : null}
-              {subValue ? (
-                <AppText variant="detail" color="textSecondary" tabular className="text-right">
-                  {subValue}
-                </AppText>
-              ) : null}
-            </View>
+        <SplitLine centered end={trailing}>
+          <SplitLine end={badge ?? valueText}>
+            <AppText variant="rowTitle" color={titleColor} numberOfLines={3}>
+              {title}
+            </AppText>
+          </SplitLine>
+          {detail ? (
+            <SplitLine end={subValueText}>
+              <AppText variant="detail" color="textSecondary">
+                {detail}
+              </AppText>
+            </SplitLine>
           ) : null}
-        </View>
+        </SplitLine>
         {chips.length > 0 && (
           <View className="flex-row flex-wrap gap-1">
             {chips.map(({ label, tone, icon }) => (
@@ -77,7 +88,6 @@ const ListRow = ({
           </View>
         )}
       </View>
-      {trailing ? <View className="max-w-[45%] items-end">{trailing}</View> : null}
       {chevron && (
         <View className="-mx-1.5">
           <Icon name="chevron-right" color="outline" />

@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 
-import { tones } from '../../../themes';
+import { tones, useHasLargeText } from '../../../themes';
 import Icon from '../../basics/icon';
 import ListRow from '../listRow';
 
@@ -16,13 +16,16 @@ import ListRow from '../listRow';
  */
 const MenuRow = ({ icon, danger = false, ...rowProps }) => {
   const { color, surfaceClassName } = danger ? tones.danger : tones.info;
+  const hasLargeText = useHasLargeText();
 
   return (
     <ListRow
       leading={
-        <View className={`h-11 w-11 items-center justify-center rounded-md ${surfaceClassName}`}>
-          <Icon name={icon} color={color} />
-        </View>
+        !hasLargeText && (
+          <View className={`h-11 w-11 items-center justify-center rounded-md ${surfaceClassName}`}>
+            <Icon name={icon} color={color} />
+          </View>
+        )
       }
       titleColor={color}
       chevron={!danger}

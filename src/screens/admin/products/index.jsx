@@ -1,11 +1,10 @@
 import { SectionList, View } from 'react-native';
-import { useDispatch, useSelector } from 'react-redux';
+import { useSelector } from 'react-redux';
 
 import { EmptyState, FloatingButton, Notice, Screen, ScreenHeader } from '../../../components';
 import { selectProducts } from '../../../redux/selectors/products';
-import { syncNow } from '../../../redux/thunks/sync';
 import { useTranslation } from '../../../translations';
-import { useAsyncPress } from '../../../utils/useAsyncPress';
+import { usePullToSync } from '../../shared/hooks/usePullToSync';
 import { selectAreCrateWeightsConfirmed } from '../shared/crateWeights';
 import { renderCountedSection } from '../shared/renderCountedSection';
 import ProductRow from './ProductRow';
@@ -18,10 +17,9 @@ const renderProduct = ({ item }) => <ProductRow product={item} />;
  */
 const ProductsScreen = ({ navigation }) => {
   const { t } = useTranslation();
-  const dispatch = useDispatch();
   const products = useSelector(selectProducts);
   const areCrateWeightsConfirmed = useSelector(selectAreCrateWeightsConfirmed);
-  const refresh = useAsyncPress(() => dispatch(syncNow()));
+  const refreshProps = usePullToSync();
   const sections = [
     { title: t('admin.products.active'), data: products.filter(({ active }) => active) },
     { title: t('admin.products.inactive'), data: products.filter(({ active }) => !active) },
@@ -34,8 +32,7 @@ const ProductsScreen = ({ navigation }) => {
         sections={sections.filter(({ data }) => data.length > 0)}
         renderItem={renderProduct}
         renderSectionHeader={renderCountedSection}
-        refreshing={refresh.isPending}
-        onRefresh={refresh.handlePress}
+        {...refreshProps}
         ListHeaderComponent={
           areCrateWeightsConfirmed ? null : (
             <Notice

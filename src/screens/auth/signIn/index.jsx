@@ -49,7 +49,7 @@ const SignInScreen = ({ navigation }) => {
             <AppText variant="title" role="heading">
               {t('auth.signIn')}
             </AppText>
-            <AppText color="textSecondary">{t('auth.signInHint')}</AppText>
+            {!signOutCode && <AppText color="textSecondary">{t('auth.signInHint')}</AppText>}
           </View>
           {signOutCode && !isSubmitted ? (
             <Notice tone="warning" message={getErrorMessage(t, { code: signOutCode })} />

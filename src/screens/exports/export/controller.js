@@ -8,7 +8,7 @@ import { exportReceipts } from '../../../redux/thunks/documents';
 import { syncNow } from '../../../redux/thunks/sync';
 import { useTranslation } from '../../../translations';
 import { showToast } from '../../../utils/toast';
-import { useConfirmation } from '../../receipts/shared/useConfirmation';
+import { useConfirmation } from '../../shared/hooks/useConfirmation';
 import { useErrorToast } from '../../shared/hooks/useErrorToast';
 import { useToday } from '../../shared/hooks/useToday';
 import { getRangesByPeriod } from './periods';

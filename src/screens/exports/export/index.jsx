@@ -14,7 +14,7 @@ import {
 } from '../../../components';
 import { selectSyncStatus } from '../../../redux/selectors/sync';
 import { useFormat, useTranslation } from '../../../translations';
-import DayRangeFields, { isRangeInverted } from '../../history/shared/dayRangeFields';
+import DayRangeFields, { isRangeInverted } from '../../shared/dayRangeFields';
 import { useExportRun, useRangeSelection } from './controller';
 import FormatPicker from './FormatPicker';
 import RangeSummary from './RangeSummary';

@@ -1,12 +1,11 @@
 import { Pressable } from 'react-native';
 import { useSelector } from 'react-redux';
 
-import { AppText, Icon, SelectField } from '../../../components';
-import FieldFrame from '../../../components/inputs/fieldFrame';
+import { AppText, FieldFrame, Icon, SelectField } from '../../../components';
 import { selectProducer } from '../../../redux/selectors/producers';
 import { selectProducts } from '../../../redux/selectors/products';
 import { useTranslation } from '../../../translations';
-import DayRangeFields from '../shared/dayRangeFields';
+import DayRangeFields from '../../shared/dayRangeFields';
 import { getStatusLabel } from './controller';
 
 /** @import { ReceiptFilter } from '../../../redux/selectors/receipts' */

@@ -2,7 +2,7 @@ import { useState } from 'react';
 
 import { BottomSheet, Button } from '../../../components';
 import { useTranslation } from '../../../translations';
-import { isRangeInverted } from '../shared/dayRangeFields';
+import { isRangeInverted } from '../../shared/dayRangeFields';
 import { countRows, listActiveFilterNames, useFilteredDays } from './controller';
 import FilterFields from './FilterFields';
 import ProducerPicker from './ProducerPicker';

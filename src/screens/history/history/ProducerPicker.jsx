@@ -5,7 +5,7 @@ import { AppText, MenuRow, SearchField } from '../../../components';
 import { searchProducers } from '../../../redux/selectors/producers';
 import { useTranslation } from '../../../translations';
 import { useSearchableProducers } from '../../shared/hooks/useSearchableProducers';
-import ProducerRow from '../../weighing/steps/ProducerRow';
+import ProducerRow from '../../shared/producerRow';
 
 // A sheet's content is not virtualised.
 const MAX_ROW_COUNT = 20;
@@ -32,7 +32,7 @@ const ProducerPicker = ({ onSelect }) => {
       <SearchField
         outlined
         autoFocus
-        label={t('weighing.searchProducers')}
+        label={t('producers.search')}
         value={query}
         onChangeText={setQuery}
       />

@@ -9,8 +9,8 @@ import { selectHasPermission } from '../../../redux/selectors/session';
 import { getDayNetKg } from '../../../redux/selectors/summary';
 import { useFormat, useTranslation } from '../../../translations';
 import ReceiptListRow from '../../receipts/shared/receiptListRow';
+import { usePullToSync } from '../../shared/hooks/usePullToSync';
 import { useToday } from '../../shared/hooks/useToday';
-import { usePullToSync } from '../../sync/usePullToSync';
 import { countRows, useFilteredDays } from './controller';
 
 /** @import { ReceiptFilter } from '../../../redux/selectors/receipts' */

@@ -1,5 +1,5 @@
 import { FlatList } from 'react-native';
-import { useDispatch, useSelector } from 'react-redux';
+import { useSelector } from 'react-redux';
 
 import {
   FloatingButton,
@@ -11,14 +11,13 @@ import {
   SectionHeader,
 } from '../../../components';
 import { selectHasPermission } from '../../../redux/selectors/session';
-import { syncNow } from '../../../redux/thunks/sync';
 import { useTranslation } from '../../../translations';
-import { useAsyncPress } from '../../../utils/useAsyncPress';
+import { usePullToSync } from '../../shared/hooks/usePullToSync';
 import { useProducerList } from './controller';
 import EmptyList from './EmptyList';
-import ProducerRow from './ProducerRow';
+import ProducerListItem from './ProducerListItem';
 
-const renderProducer = ({ item }) => <ProducerRow producer={item} />;
+const renderProducer = ({ item }) => <ProducerListItem producer={item} />;
 
 /**
  * The param `isArchive` lists the archived producers instead of the active ones.
@@ -28,10 +27,9 @@ const renderProducer = ({ item }) => <ProducerRow producer={item} />;
 const ProducersScreen = ({ navigation, route }) => {
   const isArchive = route.params?.isArchive ?? false;
   const { t } = useTranslation();
-  const dispatch = useDispatch();
   const canImport = useSelector((state) => selectHasPermission(state, 'administer'));
   const { query, setQuery, isSearching, producers, archivedCount } = useProducerList(isArchive);
-  const refresh = useAsyncPress(() => dispatch(syncNow()));
+  const refreshProps = usePullToSync();
 
   return (
     <Screen>
@@ -56,8 +54,7 @@ const ProducersScreen = ({ navigation, route }) => {
         renderItem={renderProducer}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"
-        refreshing={refresh.isPending}
-        onRefresh={refresh.handlePress}
+        {...refreshProps}
         contentContainerClassName="grow pb-32"
         ListHeaderComponent={
           <>

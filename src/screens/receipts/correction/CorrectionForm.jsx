@@ -2,7 +2,7 @@ import { getReceiptNumber, hasPhoto } from '@kantari/core';
 import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
 
-import { AppText, FormScreen, ScreenHeader } from '../../../components';
+import { AppText, FieldRow, FormScreen, ScreenHeader } from '../../../components';
 import { useFormat, useTranslation } from '../../../translations';
 import DiscardGuard from '../../shared/discardGuard';
 import FormFooter from '../../shared/formFooter';
@@ -52,7 +52,6 @@ const CorrectionForm = ({ receipt, weighing }) => {
     keyboardType: 'decimal-pad',
     selectTextOnFocus: true,
     onChangeText: (text) => changeWeightInput(name, text),
-    className: 'flex-1',
   });
 
   const header = (
@@ -76,10 +75,10 @@ const CorrectionForm = ({ receipt, weighing }) => {
         />
         <NewTotal oldTotalKg={receipt.netTotalKg} newTotalKg={newTotalKg} />
       </View>
-      <View className="flex-row gap-3">
+      <FieldRow>
         <FormTextField {...getWeightFieldProps('netKg')} label={t('common.net')} />
         <FormTextField {...getWeightFieldProps('grossKg')} label={t('common.gross')} />
-      </View>
+      </FieldRow>
       <ReasonField control={control} />
       <View>
         <AppText role="heading" variant="label">
@@ -89,7 +88,7 @@ const CorrectionForm = ({ receipt, weighing }) => {
           {t('receipt.correction.tareHint')}
         </AppText>
       </View>
-      <View className="flex-row gap-3">
+      <FieldRow>
         <FormTextField
           {...getWeightFieldProps('crates')}
           label={t('weighing.crates')}
@@ -100,13 +99,13 @@ const CorrectionForm = ({ receipt, weighing }) => {
           {...getWeightFieldProps('crateWeightKg')}
           label={t('weighing.crateWeight')}
         />
-      </View>
-      <View className="flex-row">
-        <FormTextField
-          {...getWeightFieldProps('containerTareKg')}
-          label={t('weighing.containerTare')}
-        />
-      </View>
+      </FieldRow>
+
+      <FormTextField
+        {...getWeightFieldProps('containerTareKg')}
+        label={t('weighing.containerTare')}
+      />
+
       <AppText variant="detail" color="textSecondary">
         {t('receipt.correction.consequence', { revision: receipt.revision + 1 })}
       </AppText>

@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 
-import { AppText, Avatar, Icon, StatusChip } from '../../../components';
+import { AppText, Avatar, SplitLine, StatusChip, SuccessBanner } from '../../../components';
 import { useFormat, useTranslation } from '../../../translations';
 import { STYLES_BY_REASON } from '../shared/reasonChips';
 
@@ -26,27 +26,22 @@ const Overview = ({ receipt, isJustIssued }) => {
 
   return (
     <>
-      {isJustIssued && (
-        <View className="flex-row items-center gap-3.5 bg-successSurface px-5 py-3">
-          <View className="h-12 w-12 items-center justify-center rounded-full bg-success">
-            <Icon name="check-bold" color="white" size={28} />
-          </View>
-          <AppText role="heading" variant="heading" color="success" className="flex-1">
-            {t('receipt.issued')}
-          </AppText>
-        </View>
-      )}
+      {isJustIssued && <SuccessBanner title={t('receipt.issued')} />}
       <View className="flex-row items-center gap-3.5 px-5 py-4">
         <Avatar name={producer.name} />
         <View className="flex-1 gap-1">
-          <View className="flex-row flex-wrap items-center justify-between gap-x-3">
-            <AppText variant="rowTitle" numberOfLines={4} className="max-w-full">
+          <SplitLine
+            centered
+            end={
+              <AppText variant="title" tabular>
+                {format.formatKg(receipt.netTotalKg)}
+              </AppText>
+            }
+          >
+            <AppText variant="rowTitle" numberOfLines={4}>
               {producer.name}
             </AppText>
-            <AppText variant="title" tabular>
-              {format.formatKg(receipt.netTotalKg)}
-            </AppText>
-          </View>
+          </SplitLine>
           <View className="flex-row flex-wrap items-center justify-between gap-x-3 gap-y-1">
             <AppText
               variant="detail"

@@ -3,9 +3,16 @@ import { useNavigation } from '@react-navigation/native';
 import { useCallback, useState } from 'react';
 import { FlatList } from 'react-native';
 
-import { Button, ConfirmSheet, Screen, ScreenHeader, SectionHeader } from '../../../components';
+import {
+  Button,
+  ConfirmSheet,
+  DoubleTapGuard,
+  Screen,
+  ScreenHeader,
+  SectionHeader,
+} from '../../../components';
 import { useFormat, useTranslation } from '../../../translations';
-import { usePullToSync } from '../../sync/usePullToSync';
+import { usePullToSync } from '../../shared/hooks/usePullToSync';
 import { openPhotoViewer } from '../shared/openPhotoViewer';
 import ReceiptLoader from '../shared/receiptLoader';
 import ReceiptWeighingRow from '../shared/receiptWeighingRow';
@@ -14,7 +21,6 @@ import ActionMenu from './ActionMenu';
 import { useReceiptActions } from './controller';
 import CorrectionLog from './CorrectionLog';
 import Details from './Details';
-import DoubleTapGuard from './DoubleTapGuard';
 import EmailSheet from './EmailSheet';
 import Overview from './Overview';
 import PdfPreview from './PdfPreview';

@@ -5,9 +5,9 @@ import { useDispatch, useSelector } from 'react-redux';
 import { selectIsOnline } from '../../../redux/selectors/sync';
 import { shareReceiptPdf } from '../../../redux/thunks/documents';
 import { useTranslation } from '../../../translations';
+import { useConfirmation } from '../../shared/hooks/useConfirmation';
 import { useErrorToast } from '../../shared/hooks/useErrorToast';
 import { createPdfCache } from './pdfCache';
-import { useConfirmation } from './useConfirmation';
 
 /**
  * Shares the PDF of a receipt's current number and revision, and asks first if it lacks photos.

@@ -5,8 +5,8 @@ import { Button, ListRow, SectionHeader } from '../../../components';
 import { selectOpenDrafts } from '../../../redux/selectors/drafts';
 import { selectHasPermission } from '../../../redux/selectors/session';
 import { useFormat, useTranslation } from '../../../translations';
-import { truncateName } from '../../receipts/shared/truncateName';
 import { openDraft } from '../../shared/openDraft';
+import { truncateName } from '../../shared/truncateName';
 
 const describeDraft = (t, formatKg, { product, weighings, totals }) => {
   const progress =
@@ -39,7 +39,7 @@ const OpenDrafts = () => {
               variant="secondary"
               size="small"
               label={t('common.continue')}
-              accessibilityHint={details.producer.name}
+              accessibilityHint={`${details.producer.name}, ${describeDraft(t, formatKg, details)}`}
               onPress={() => openDraft(navigation, details.draft)}
             />
           }

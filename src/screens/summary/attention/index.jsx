@@ -7,11 +7,12 @@ import { selectAttentionRows } from '../../../redux/selectors/receipts';
 import { useTranslation } from '../../../translations';
 import SetupChecklist from '../../admin/setupChecklist';
 import ReceiptListRow from '../../receipts/shared/receiptListRow';
+import { usePullToSync } from '../../shared/hooks/usePullToSync';
 import { useToday } from '../../shared/hooks/useToday';
 import SyncIndicator from '../../sync/syncIndicator';
 import SyncSheet from '../../sync/syncSheet';
-import { usePullToSync } from '../../sync/usePullToSync';
 import NewReceiptButton from '../shared/newReceiptButton';
+import { selectHasHeaderItems } from './controller';
 import EmptyAttention from './EmptyAttention';
 import OpenDrafts from './OpenDrafts';
 import RevocationNotices from './RevocationNotices';
@@ -24,11 +25,17 @@ const AttentionScreen = () => {
   const { t } = useTranslation();
   const today = useToday();
   const rows = useSelector(selectAttentionRows);
+  const hasHeaderItems = useSelector(selectHasHeaderItems);
   const refreshProps = usePullToSync();
   const [isSyncSheetVisible, setIsSyncSheetVisible] = useState(false);
 
+  const emptyState = (
+    <EmptyAttention isCondensed={hasHeaderItems} onShowOutbox={() => setIsSyncSheetVisible(true)} />
+  );
   const listHeader = (
     <>
+      {/* Below the other items, the badge could lie behind the floating button. */}
+      {rows.length === 0 && hasHeaderItems && emptyState}
       <RevocationNotices />
       <SetupChecklist />
       <OpenDrafts />
@@ -43,7 +50,7 @@ const AttentionScreen = () => {
         data={rows}
         renderItem={({ item }) => <ReceiptListRow row={item} currentDay={today} />}
         ListHeaderComponent={listHeader}
-        ListEmptyComponent={<EmptyAttention onShowOutbox={() => setIsSyncSheetVisible(true)} />}
+        ListEmptyComponent={hasHeaderItems ? null : emptyState}
         contentContainerClassName="grow pb-24"
         {...refreshProps}
       />

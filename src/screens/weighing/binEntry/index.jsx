@@ -13,6 +13,7 @@ import {
 } from '../../../components';
 import { useFormat, useTranslation } from '../../../translations';
 import { useIsCompact } from '../../../utils/useIsCompact';
+import { truncateName } from '../../shared/truncateName';
 import WeighingPhoto from '../../shared/weighingPhoto';
 import { useBackInterceptor } from '../useBackInterceptor';
 import { useBinEntry } from './controller';
@@ -58,7 +59,7 @@ const BinEntryScreen = ({ navigation, route }) => {
     <Screen>
       <ScreenHeader
         title={t('common.binNumber', { number: bin.seq })}
-        subtitle={`${producer.name} · ${product.name}`}
+        subtitle={`${truncateName(producer.name)} · ${product.name}`}
         onBack={navigation.goBack}
         right={
           bin.isEditing && (

@@ -6,6 +6,7 @@ import {
   BottomBar,
   Button,
   ConfirmSheet,
+  DoubleTapGuard,
   FormScreen,
   Icon,
   KeyValueCard,
@@ -46,8 +47,10 @@ const listSummaryRows = (t, formatKg, { draft, producer, product, size, totals, 
 ];
 
 const Fact = ({ icon, label, value }) => (
-  <View accessible className="flex-row items-center gap-3">
-    <Icon name={icon} color="textSecondary" />
+  <View accessible className="flex-row gap-3">
+    <View className="pt-2">
+      <Icon name={icon} color="textSecondary" />
+    </View>
     <View className="flex-1">
       <AppText variant="detail" color="textSecondary">
         {label}
@@ -68,21 +71,21 @@ const ReviewScreen = ({ navigation, route }) => {
   const { clock } = useAdapters();
   const details = useDraftDetails(route.params.draftId);
   const { draft, producer, weighings } = details;
-  const { isReady, isAskingAboutDate, issueDraft, closeDateWarning } = useIssuing(
-    navigation,
-    draft.id,
-  );
+  const { isAskingAboutDate, issueDraft, closeDateWarning } = useIssuing(navigation, draft.id);
   const invalidWeighing = weighings.find(({ errorCode }) => errorCode);
   const outlier = weighings.find(({ isOutlier }) => isOutlier);
 
+  // "Issue receipt" appears where "Finish" was.
   const footer = (
-    <BottomBar note={t('weighing.issueNote')}>
-      <Button
-        label={t('weighing.issueReceipt')}
-        disabled={!isReady || Boolean(invalidWeighing)}
-        onPress={issueDraft}
-      />
-    </BottomBar>
+    <DoubleTapGuard>
+      <BottomBar note={t('weighing.issueNote')}>
+        <Button
+          label={t('weighing.issueReceipt')}
+          disabled={Boolean(invalidWeighing)}
+          onPress={issueDraft}
+        />
+      </BottomBar>
+    </DoubleTapGuard>
   );
 
   return (

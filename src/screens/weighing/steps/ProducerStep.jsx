@@ -15,7 +15,7 @@ import {
 import { searchProducers, selectRecentProducers } from '../../../redux/selectors/producers';
 import { useTranslation } from '../../../translations';
 import { useSearchableProducers } from '../../shared/hooks/useSearchableProducers';
-import ProducerRow from './ProducerRow';
+import ProducerRow from '../../shared/producerRow';
 
 const renderSectionHeader = ({ section }) => <SectionHeader title={section.title} />;
 
@@ -69,7 +69,7 @@ const ProducerStep = ({ headerProps, onSelect }) => {
     <Screen>
       <ScreenHeader {...headerProps}>
         {headerProps.children}
-        <SearchField label={t('weighing.searchProducers')} value={query} onChangeText={setQuery} />
+        <SearchField label={t('producers.search')} value={query} onChangeText={setQuery} />
       </ScreenHeader>
       <SectionList
         sections={sections}

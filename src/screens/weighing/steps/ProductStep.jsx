@@ -1,8 +1,8 @@
 import { formatDecimalInput, receiptInputSchema, weighingValuesSchema } from '@kantari/core';
 import { useWatch } from 'react-hook-form';
-import { View } from 'react-native';
 import { useSelector } from 'react-redux';
 
+import { FieldRow } from '../../../components';
 import { selectProducts } from '../../../redux/selectors/products';
 import { useTranslation } from '../../../translations';
 import FormSelectField from '../../shared/formSelectField';
@@ -44,7 +44,6 @@ const ProductStep = ({ details, ...stepProps }) => {
     suffix: t('common.kg'),
     keyboardType: 'decimal-pad',
     selectTextOnFocus: true,
-    className: 'flex-1',
   };
 
   return (
@@ -65,14 +64,14 @@ const ProductStep = ({ details, ...stepProps }) => {
         options={sizes.map(({ id, label }) => ({ value: id, label }))}
         onChange={(sizeId) => applySize(sizes.find(({ id }) => id === sizeId))}
       />
-      <View className="flex-row gap-3">
+      <FieldRow>
         <FormTextField name="crateWeightKg" label={t('weighing.crateWeight')} {...weightProps} />
         <FormTextField
           name="containerTareKg"
           label={t('weighing.containerTare')}
           {...weightProps}
         />
-      </View>
+      </FieldRow>
     </StepForm>
   );
 };

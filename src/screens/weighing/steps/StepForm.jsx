@@ -13,7 +13,7 @@ import {
 import { useFormat, useTranslation } from '../../../translations';
 import { useIsCompact } from '../../../utils/useIsCompact';
 import DiscardGuard from '../../shared/discardGuard';
-import ProducerRow from './ProducerRow';
+import ProducerRow from '../../shared/producerRow';
 
 /**
  * @typedef {object} StepProps
@@ -72,7 +72,7 @@ const StepForm = ({
     <FormScreen header={<ScreenHeader {...headerProps} />} footer={footer} padded={false}>
       <ProducerRow
         producer={producer}
-        trailing={
+        badge={
           <StatusChip icon="sprout-outline" label={t(`common.vatStatuses.${producer.vatStatus}`)} />
         }
       />

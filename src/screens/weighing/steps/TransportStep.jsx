@@ -1,6 +1,6 @@
 import { formatDecimalInput, receiptInputSchema, TRANSPORTERS } from '@kantari/core';
-import { View } from 'react-native';
 
+import { FieldRow } from '../../../components';
 import { useTranslation } from '../../../translations';
 import FormSelectField from '../../shared/formSelectField';
 import FormTextField from '../../shared/formTextField';
@@ -38,7 +38,7 @@ const TransportStep = ({ details, ...stepProps }) => {
         options={TRANSPORTERS.map((value) => ({ value, label: t(`common.transporters.${value}`) }))}
         onChange={replacePrefilledPlate}
       />
-      <View className="flex-row gap-3">
+      <FieldRow>
         <FormTextField
           control={control}
           name="transportPlate"
@@ -46,7 +46,6 @@ const TransportStep = ({ details, ...stepProps }) => {
           hint={t('common.optional')}
           autoCapitalize="characters"
           autoCorrect={false}
-          className="flex-1"
         />
         <FormTextField
           control={control}
@@ -55,9 +54,8 @@ const TransportStep = ({ details, ...stepProps }) => {
           hint={t('common.optional')}
           suffix={t('common.kg')}
           keyboardType="decimal-pad"
-          className="flex-1"
         />
-      </View>
+      </FieldRow>
       <FormTextField
         control={control}
         name="note"

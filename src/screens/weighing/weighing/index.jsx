@@ -10,6 +10,7 @@ import {
   WeighingRow,
 } from '../../../components';
 import { useTranslation } from '../../../translations';
+import { truncateName } from '../../shared/truncateName';
 import WeighingPhoto from '../../shared/weighingPhoto';
 import { useDraftDetails } from '../useDraftDetails';
 import { useWeighingActions } from './controller';
@@ -50,7 +51,7 @@ const WeighingScreen = ({ navigation, route }) => {
     <Screen>
       <ScreenHeader
         title={t('weighing.title')}
-        subtitle={`${producer.name} · ${product.name}`}
+        subtitle={`${truncateName(producer.name)} · ${product.name}`}
         onBack={navigation.goBack}
         right={<DraftMenu details={details} actions={actions} />}
       >

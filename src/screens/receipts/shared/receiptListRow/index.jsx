@@ -6,8 +6,16 @@ import { useSelector } from 'react-redux';
 import { ListRow } from '../../../../components';
 import { selectIsOnline } from '../../../../redux/selectors/sync';
 import { useFormat, useTranslation } from '../../../../translations';
+import { truncateName } from '../../../shared/truncateName';
 import { getReasonChip, listVisibleReasons } from '../reasonChips';
-import { truncateName } from '../truncateName';
+
+// Beside a longer product name, the number would wrap at one of its hyphens.
+const MAX_INLINE_NAME_LENGTH = 12;
+
+const describeReceipt = (row) =>
+  [truncateName(row.productName), getReceiptNumber(row)].join(
+    row.productName.length > MAX_INLINE_NAME_LENGTH ? '\n' : ' · ',
+  );
 
 const formatIssueTime = (format, { issuedAt, issuedOn, year }, currentDay) => {
   if (issuedOn === currentDay) return format.formatTime(issuedAt);
@@ -34,7 +42,7 @@ const ReceiptListRow = ({ row, currentDay }) => {
     <ListRow
       avatarName={row.producerName}
       title={row.producerName}
-      detail={`${truncateName(row.productName)} · ${getReceiptNumber(row)}`}
+      detail={describeReceipt(row)}
       value={format.formatKg(row.netTotalKg)}
       subValue={formatIssueTime(format, row, currentDay)}
       chips={reasons.map((reason) => getReasonChip(reason, { t, format, row, isOnline }))}

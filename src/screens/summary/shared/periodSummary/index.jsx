@@ -1,8 +1,8 @@
 import { RefreshControl, ScrollView, View } from 'react-native';
 
 import { AppText, BarChart, EmptyState, Screen, ScreenHeader } from '../../../../components';
+import { usePullToSync } from '../../../shared/hooks/usePullToSync';
 import SyncIndicator from '../../../sync/syncIndicator';
-import { usePullToSync } from '../../../sync/usePullToSync';
 import NewReceiptButton from '../newReceiptButton';
 import Breakdown from './Breakdown';
 import Headline from './Headline';

@@ -1,8 +1,8 @@
 import { View } from 'react-native';
 
-import { FieldMessage } from '../../../../components';
-import { useTranslation } from '../../../../translations';
-import DayField from '../../../shared/dayField';
+import { FieldMessage, FieldRow } from '../../../components';
+import { useTranslation } from '../../../translations';
+import DayField from '../dayField';
 
 /** @typedef {{from?: string | null, to?: string | null}} DayRange Both days are inclusive. */
 
@@ -21,7 +21,7 @@ const DayRangeFields = ({ range, onChange }) => {
 
   return (
     <View>
-      <View className="flex-row gap-3">
+      <FieldRow>
         {['from', 'to'].map((name) => (
           <DayField
             key={name}
@@ -29,10 +29,9 @@ const DayRangeFields = ({ range, onChange }) => {
             value={range[name] ?? null}
             placeholder={t('history.anyDate')}
             onChange={(day) => onChange({ [name]: day })}
-            className="flex-1"
           />
         ))}
-      </View>
+      </FieldRow>
       {isRangeInverted(range) && <FieldMessage error={t('history.invertedRange')} />}
     </View>
   );

@@ -1,7 +1,7 @@
 import { useDispatch } from 'react-redux';
 
-import { syncNow } from '../../redux/thunks/sync';
-import { useAsyncPress } from '../../utils/useAsyncPress';
+import { syncNow } from '../../../redux/thunks/sync';
+import { useAsyncPress } from '../../../utils/useAsyncPress';
 
 /** @returns {{refreshing: boolean, onRefresh: () => Promise<void>}} Props for a list. */
 export const usePullToSync = () => {

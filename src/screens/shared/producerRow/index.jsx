@@ -8,7 +8,7 @@ import { useTranslation } from '../../../translations';
  */
 const ProducerRow = ({ producer: { name, vat, plate }, ...rowProps }) => {
   const { t } = useTranslation();
-  const detail = [t('weighing.vatNumber', { vat }), plate].filter(Boolean).join(' · ');
+  const detail = [t('producers.vat', { vat }), plate].filter(Boolean).join(' · ');
 
   return <ListRow avatarName={name} title={name} detail={detail} {...rowProps} />;
 };
