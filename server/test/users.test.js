@@ -127,7 +127,11 @@ describe('the last active admin', () => {
     expect(await getOutcome(request)).toBe('409 last_admin');
   });
 
-  it('is not relieved by an admin who has never signed in', async () => {
+  it('cannot be invited again, which would remove the password', async () => {
+    expect(await getOutcome(admin.post('/admin/operators', admin.user))).toBe('409 last_admin');
+  });
+
+  it('cannot be disabled while the other admin has never signed in', async () => {
     await company.inviteUser({ role: 'admin' });
 
     expect(await getOutcome(admin.setUserActive(admin, false))).toBe('409 last_admin');

@@ -112,8 +112,8 @@ describeContract('administration', (fixture) => {
       );
     });
 
-    it('cannot be given another role', async () => {
-      expect(await getOutcome(fixture.inviteUser({ email: fixture.admin.email }))).toBe(
+    it.each(['operator', 'admin'])('cannot be invited again as %s', async (role) => {
+      expect(await getOutcome(fixture.inviteUser({ email: fixture.admin.email, role }))).toBe(
         '409 last_admin',
       );
     });

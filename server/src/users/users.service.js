@@ -12,6 +12,8 @@ import { Notice } from '../notices/notice.model.js';
 import { User } from './user.model.js';
 import { createUser, getUser, NO_CREDENTIALS, serializeUser } from './users.store.js';
 
+/** @import { User as UserProfile } from '@kantari/core' */
+
 // An invited admin does not count until the first sign-in: the invitation may never arrive.
 const assertNotLastAdmin = async ({ companyId, transaction }, { uid, role, active }) => {
   if (role !== 'admin' || !active) return;
@@ -33,6 +35,10 @@ export class UsersService {
     this.jobs = jobs;
   }
 
+  /**
+   * @param {{companyId: string}} caller
+   * @returns {Promise<{users: UserProfile[]}>}
+   */
   async listUsers({ companyId }) {
     const users = await this.transactions.read(companyId, ({ transaction }) =>
       User.findAll({ where: { companyId }, order: ['displayName', 'email'], transaction }),
@@ -40,6 +46,11 @@ export class UsersService {
     return { users: users.map(serializeUser) };
   }
 
+  /**
+   * @param {{companyId: string}} caller
+   * @param {Pick<UserProfile, 'email' | 'displayName' | 'role'>} input
+   * @returns {Promise<UserProfile>}
+   */
   inviteUser({ companyId }, input) {
     return this.transactions.write(companyId, async (context) => {
       const { transaction } = context;
@@ -47,7 +58,8 @@ export class UsersService {
       const attributes = { ...input, ...NO_CREDENTIALS, invitationId };
       const stored = await User.findOne({ where: { companyId, email: input.email }, transaction });
       if (stored) {
-        if (input.role !== 'admin') await assertNotLastAdmin(context, stored);
+        // Whatever the new role, the invitation removes the password.
+        await assertNotLastAdmin(context, stored);
         await stored.update({ ...attributes, active: true }, { transaction });
         await revokeSessions(context, stored.uid);
       }
@@ -59,6 +71,12 @@ export class UsersService {
     });
   }
 
+  /**
+   * @param {{companyId: string}} caller
+   * @param {string} uid
+   * @param {boolean} active
+   * @returns {Promise<UserProfile>}
+   */
   setUserActive({ companyId }, uid, active) {
     return this.transactions.write(companyId, async (context) => {
       const { transaction } = context;

@@ -32,11 +32,11 @@ const saveProduct = (state, { input, params, companyId }) => {
 };
 
 // An invited admin does not count until the first sign-in.
-const isWorkingAdmin = ({ role, active, isInvitationPending }) =>
+const isActivatedAdmin = ({ role, active, isInvitationPending }) =>
   role === 'admin' && active && !isInvitationPending;
 
 const checkNotLastAdmin = (state, { uid, companyId }) => {
-  const admins = listRows(state, 'users', companyId).filter(isWorkingAdmin);
+  const admins = listRows(state, 'users', companyId).filter(isActivatedAdmin);
   if (admins.every((admin) => admin.uid === uid)) {
     throw new ApiError(409, 'last_admin', `uid=${uid} is the last active admin`);
   }
@@ -50,7 +50,7 @@ const inviteUser = (state, { input, companyId }) => {
   if (invitee.companyId !== companyId) {
     throw new ApiError(409, 'email_taken', `email=${input.email} belongs to another company`);
   }
-  if (input.role !== 'admin') checkNotLastAdmin(state, invitee);
+  checkNotLastAdmin(state, invitee);
   const code = generateOneTimeCode();
   const credentials = { code, password: null, isInvitationPending: true };
   state.users.set(invitee.uid, { ...invitee, ...input, ...credentials, active: true });
