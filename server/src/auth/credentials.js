@@ -41,7 +41,7 @@ export const createOneTimeCode = async () => {
   return {
     code: characters.match(/.{4}/g).join('-'),
     codeHash: await argon2.hash(characters),
-    codeExpiresAt: moment().add(CODE_LIFETIME_DAYS, 'days').toDate(),
+    codeExpiresAt: moment.utc().add(CODE_LIFETIME_DAYS, 'days').toDate(),
   };
 };
 
