@@ -89,6 +89,15 @@ describeContract('authentication', (fixture) => {
       expect(user.isInvitationPending).toBe(false);
     });
 
+    it('is accepted in lower case and without hyphens', async () => {
+      const invitation = await fixture.inviteUser();
+      const code = invitation.code.toLowerCase().replaceAll('-', '');
+
+      const request = fixture.createClient().requestActivation({ ...invitation, code });
+
+      expect(await getOutcome(request)).toBe('200');
+    });
+
     it('works once', async () => {
       const invitation = await fixture.inviteUser();
       const client = await fixture.createClient().activate(invitation);
@@ -123,6 +132,13 @@ describeContract('authentication', (fixture) => {
 
     it('cannot change the password without the current one', async () => {
       expect(await changePassword(fixture.operator, 'wrong')).toBe('422 wrong_password');
+    });
+
+    it('cannot change the password after 10 wrong current ones', async () => {
+      const client = await fixture.addUser();
+      for (let count = 0; count < 10; count += 1) await changePassword(client, 'wrong');
+
+      expect(await changePassword(client, client.password)).toBe('429 too_many_attempts');
     });
   });
 

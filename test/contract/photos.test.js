@@ -126,6 +126,19 @@ describeContract('photos', (fixture) => {
     });
   });
 
+  it('attaches a lost photo that arrives after the email, and queues no second email', async () => {
+    const bytes = createJpeg();
+    const receipt = await markPhotoLost(await issueWithPhotos(bytes), bytes);
+    const { sentAt } = await fixture.operator.waitForEmailState(receipt, 'sent');
+
+    const { photoUrl } = await uploadPhoto(bytes);
+
+    expect(await pullReceipt(receipt)).toMatchObject({
+      sentAt,
+      weighings: [{ photoUrl, isPhotoLost: false }],
+    });
+  });
+
   it('does not mark a photo as lost once it has arrived', async () => {
     const bytes = createJpeg();
     await uploadPhoto(bytes);

@@ -89,6 +89,14 @@ describeContract('POST /producers', (fixture) => {
       ]);
     });
 
+    it("accepts a deleted producer's own VAT number after it was added again", async () => {
+      const { id, vat } = await fixture.addProducer();
+      await changeProducer('delete', id);
+      await fixture.addProducer({ vat });
+
+      expect(await changeProducer('update', id, { vat })).toMatchObject([{ id, deleted: true }]);
+    });
+
     it("refuses another producer's VAT number", async () => {
       const { vat } = await fixture.addProducer();
       const { id } = await fixture.addProducer();
@@ -141,6 +149,17 @@ describeContract('POST /producers', (fixture) => {
       const successor = await fixture.addProducer({ vat: producer.vat });
 
       expect((await fixture.issueReceipt({ producer })).producerId).toBe(successor.id);
+    });
+
+    it("points a deleted producer's alias to the producer who was added again", async () => {
+      const { id, vat } = await fixture.addProducer();
+      const alias = await fixture.addProducer({ vat });
+      await changeProducer('delete', id);
+      const successor = await fixture.addProducer({ vat });
+
+      await fixture.issueReceipt({ producer: alias });
+
+      expect((await fixture.admin.pullRow('producers', alias.id)).aliasOfId).toBe(successor.id);
     });
 
     it("goes to an alias's canonical producer", async () => {

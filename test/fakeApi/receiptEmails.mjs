@@ -12,17 +12,27 @@ const saveEmailState = (state, receipt, { emailState, sentAt = null, sentTo = nu
 };
 
 /**
+ * @param {State} state
+ * @param {object} receipt
+ * @returns {object} The receipt with the URL of each photo that has arrived.
+ */
+export const attachPhotos = (state, receipt) => ({
+  ...receipt,
+  weighings: receipt.weighings.map((weighing) =>
+    state.photos.has(`${receipt.companyId}/${weighing.photoChecksum}`)
+      ? { ...weighing, photoUrl: `/photos/${weighing.photoChecksum}`, isPhotoLost: false }
+      : weighing,
+  ),
+});
+
+/**
  * Saves a receipt with the photos that have arrived, and starts its email from the beginning.
  * @param {State} state
  * @param {object} receipt
  * @returns {object} The stored receipt.
  */
 export const scheduleEmail = (state, receipt) => {
-  const weighings = receipt.weighings.map((weighing) =>
-    state.photos.has(`${receipt.companyId}/${weighing.photoChecksum}`)
-      ? { ...weighing, photoUrl: `/photos/${weighing.photoChecksum}`, isPhotoLost: false }
-      : weighing,
-  );
+  const { weighings } = attachPhotos(state, receipt);
   const isWaiting = weighings.some((weighing) => hasPhoto(weighing) && weighing.photoUrl === null);
   const readyState = state.producers.get(receipt.producerId).email ? 'queued' : 'no_address';
   const emailState = isWaiting ? 'waiting_for_photos' : readyState;

@@ -23,6 +23,7 @@ export const createState = (clock) => ({
   counters: new Map(),
   inputsById: new Map(),
   unsentReceiptIds: new Set(),
+  receiptIdsWithLostPhoto: new Set(),
   sentEmails: [],
   requests: [],
   faults: [],

@@ -91,7 +91,7 @@ export const authenticateRequest = (state, { token, pendingCount }) => {
   throw createRevokedError(user);
 };
 
-const verifyUser = (state, email, isSecretValid) => {
+const limitAttempts = (state, email, isSecretValid) => {
   const now = state.clock.now();
   const failureTimes = (state.loginFailures.get(email) ?? []).filter(
     (time) => now - time < LOGIN_FAILURE_WINDOW_MS,
@@ -99,12 +99,20 @@ const verifyUser = (state, email, isSecretValid) => {
   if (failureTimes.length >= MAX_LOGIN_FAILURE_COUNT) {
     throw new ApiError(429, 'too_many_attempts', `${MAX_LOGIN_FAILURE_COUNT} failed sign-ins`);
   }
+  state.loginFailures.set(email, isSecretValid ? [] : [...failureTimes, now]);
+  return isSecretValid;
+};
+
+const normalizeCode = (code) => code.toUpperCase().replace(/[\s-]/g, '');
+
+const isOneTimeCode = ({ code }, text) =>
+  Boolean(code) && normalizeCode(code) === normalizeCode(text);
+
+const verifyUser = (state, email, verifySecret) => {
   const user = findUserByEmail(state, email);
-  if (!user || !isSecretValid(user)) {
-    state.loginFailures.set(email, [...failureTimes, now]);
+  if (!limitAttempts(state, email, user !== undefined && verifySecret(user))) {
     throw new ApiError(401, 'invalid_credentials', 'Wrong email or password');
   }
-  state.loginFailures.delete(email);
   if (isDisabled(state, user)) throw createRevokedError(user);
   return user;
 };
@@ -114,10 +122,12 @@ export const authRoutes = {
   'POST /auth/login': {
     inputSchema: loginInputSchema,
     handle: (state, { input }) => {
-      const user = verifyUser(state, input.email, ({ password, code }) =>
-        [password, code].includes(input.password),
+      const user = verifyUser(
+        state,
+        input.email,
+        (account) => account.password === input.password || isOneTimeCode(account, input.password),
       );
-      if (input.password === user.code) {
+      if (isOneTimeCode(user, input.password)) {
         throw new ApiError(428, 'password_required', 'password is a one-time code');
       }
       return createSession(state, user, input);
@@ -127,7 +137,7 @@ export const authRoutes = {
   'POST /auth/activate': {
     inputSchema: activationInputSchema,
     handle: (state, { input }) => {
-      const user = verifyUser(state, input.email, ({ code }) => code === input.code);
+      const user = verifyUser(state, input.email, (account) => isOneTimeCode(account, input.code));
       Object.assign(user, { password: input.newPassword, code: null, isInvitationPending: false });
       return createSession(state, user, input);
     },
@@ -137,7 +147,7 @@ export const authRoutes = {
     permission: 'view',
     inputSchema: passwordInputSchema,
     handle: (state, { input, user, token }) => {
-      if (input.currentPassword !== user.password) {
+      if (!limitAttempts(state, user.email, input.currentPassword === user.password)) {
         throw new ApiError(422, 'wrong_password', 'currentPassword is wrong');
       }
       state.users.set(user.uid, { ...user, password: input.newPassword });

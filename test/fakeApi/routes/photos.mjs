@@ -2,7 +2,8 @@ import { LIMITS, photoReferenceSchema, readingSchema } from '@kantari/core';
 
 import { computeSha256 } from '../../support/adapters/jpeg.mjs';
 import { ApiError } from '../errors.mjs';
-import { scheduleEmail } from '../receiptEmails.mjs';
+import { attachPhotos, scheduleEmail } from '../receiptEmails.mjs';
+import { saveRow } from '../state.mjs';
 
 const JPEG_SIGNATURE = [0xff, 0xd8, 0xff];
 const REFUSAL = { readKg: null, confidence: 0 };
@@ -11,6 +12,13 @@ const getPhoto = (state, companyId, checksum) => {
   const photo = state.photos.get(`${companyId}/${checksum}`);
   if (!photo) throw new ApiError(404, 'not_found', `No photo with checksum=${checksum}`);
   return photo;
+};
+
+const listReceiptsAwaitingPhoto = (state, companyId, checksum) => {
+  const isAwaiting = ({ photoChecksum, photoUrl }) => photoChecksum === checksum && !photoUrl;
+  return [...new Set([...state.unsentReceiptIds, ...state.receiptIdsWithLostPhoto])]
+    .map((id) => state.receipts.get(id))
+    .filter((receipt) => receipt.companyId === companyId && receipt.weighings.some(isAwaiting));
 };
 
 /** @type {import('../router.mjs').Route['handle']} */
@@ -24,12 +32,9 @@ const uploadPhoto = (state, { file, companyId }) => {
   }
   const checksum = computeSha256(bytes);
   state.photos.set(`${companyId}/${checksum}`, { companyId, checksum, bytes });
-  for (const id of [...state.unsentReceiptIds]) {
-    const receipt = state.receipts.get(id);
-    const isAwaited = receipt.weighings.some(
-      ({ photoChecksum, photoUrl }) => photoChecksum === checksum && photoUrl === null,
-    );
-    if (isAwaited && receipt.companyId === companyId) scheduleEmail(state, receipt);
+  for (const receipt of listReceiptsAwaitingPhoto(state, companyId, checksum)) {
+    if (receipt.emailState === 'waiting_for_photos') scheduleEmail(state, receipt);
+    else saveRow(state, 'receipts', attachPhotos(state, receipt));
   }
   return { checksum, photoUrl: `/photos/${checksum}` };
 };

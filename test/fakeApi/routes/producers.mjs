@@ -21,7 +21,7 @@ const findLiveProducer = (state, companyId, vat) =>
  */
 export const getCanonicalProducer = (state, companyId, id) => {
   const producer = getRow(state, 'producers', companyId, id);
-  return producer.aliasOfId ? getCanonicalProducer(state, companyId, producer.aliasOfId) : producer;
+  return producer.aliasOfId ? state.producers.get(producer.aliasOfId) : producer;
 };
 
 /**
@@ -34,7 +34,12 @@ export const restoreProducer = (state, producer) => {
   if (!producer.deleted) return producer;
   const successor = findLiveProducer(state, producer.companyId, producer.vat);
   if (!successor) return saveProducer(state, { ...producer, deleted: false, archived: true });
-  saveProducer(state, { ...producer, deleted: false, aliasOfId: successor.id });
+  const aliases = [...state.producers.values()].filter(
+    ({ aliasOfId }) => aliasOfId === producer.id,
+  );
+  for (const row of [producer, ...aliases]) {
+    saveProducer(state, { ...row, deleted: false, aliasOfId: successor.id });
+  }
   return successor;
 };
 
@@ -53,7 +58,7 @@ const createProducer = (state, companyId, { id, fields }) => {
 const updateProducer = (state, companyId, { id, fields }) => {
   const producer = getCanonicalProducer(state, companyId, id);
   const vatOwner = findLiveProducer(state, companyId, fields.vat);
-  if (vatOwner && vatOwner.id !== producer.id) {
+  if (vatOwner && fields.vat !== producer.vat) {
     throw new ApiError(409, 'vat_taken', `vat=${fields.vat} belongs to id=${vatOwner.id}`);
   }
   saveProducer(state, { ...producer, ...fields });

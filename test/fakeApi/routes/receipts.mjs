@@ -76,10 +76,11 @@ const reviewReceipt = (state, receipt, input) => {
 const shareReceipt = (state, receipt, input) =>
   saveRow(state, 'receipts', applyShare(receipt, input));
 
-const markPhotoLost = (state, receipt, input) =>
-  receipt.emailState === 'waiting_for_photos'
-    ? scheduleEmail(state, applyLostPhoto(receipt, input))
-    : receipt;
+const markPhotoLost = (state, receipt, input) => {
+  if (receipt.emailState !== 'waiting_for_photos') return receipt;
+  state.receiptIdsWithLostPhoto.add(receipt.id);
+  return scheduleEmail(state, applyLostPhoto(receipt, input));
+};
 
 const defineWrite = (inputSchema, handle) => ({
   permission: 'weigh',
