@@ -22,7 +22,7 @@ const LABEL_WIDTH = 28;
 
 let isStopping = false;
 
-const stop = async (errorMessage) => {
+const stopServices = async (errorMessage) => {
   if (isStopping) return;
   isStopping = true;
   if (errorMessage) console.error(errorMessage);
@@ -35,7 +35,9 @@ const onOutput = (line, name) => {
 };
 
 const superviseProcess = (subprocess, url) => {
-  subprocess.exit.then((exitCode) => stop(`${subprocess.name} exited with code ${exitCode}.`));
+  subprocess.exit.then((exitCode) =>
+    stopServices(`${subprocess.name} exited with code ${exitCode}.`),
+  );
   return waitUntilResponding(subprocess, url);
 };
 
@@ -44,7 +46,7 @@ const printSection = (title, rows) => {
   console.log(['', title, ...lines].join('\n'));
 };
 
-const start = async () => {
+const startServices = async () => {
   checkServerPackages();
   const ports = await readPorts();
   const databaseUrl = getDatabaseUrl();
@@ -92,6 +94,6 @@ const start = async () => {
   ]);
 };
 
-for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP']) process.on(signal, () => stop());
+for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP']) process.on(signal, () => stopServices());
 
-await start().catch((error) => stop(error.message));
+await startServices().catch((error) => stopServices(error.message));

@@ -18,8 +18,8 @@ const OPEN_INVITATION = {
 const activateDemoAccount = (backend, login, code) =>
   activateAccount(backend, { ...login, password: DEMO_PASSWORD }, code);
 
-const setUserActive = (admin, { uid }, active) =>
-  admin.api.request('PATCH', `/admin/operators/${uid}`, { active });
+const disableUser = (admin, { uid }) =>
+  admin.api.request('PATCH', `/admin/operators/${uid}`, { active: false });
 
 /**
  * @param {Backend} backend
@@ -45,8 +45,7 @@ export const seedCompany = async (backend, company, adminLogin) => {
  */
 export const seedUsers = async (backend, admin) => {
   const addUser = async (login) => {
-    const user = await inviteUser(admin, login);
-    if (!user.active) await setUserActive(admin, user, true);
+    await inviteUser(admin, login);
     return activateDemoAccount(backend, login, await runResetPassword(backend, login.email));
   };
   const [operator, accountant, disabledOperator] = await Promise.all(
@@ -54,7 +53,7 @@ export const seedUsers = async (backend, admin) => {
   );
   await inviteUser(admin, OPEN_INVITATION);
 
-  await setUserActive(admin, disabledOperator.user, false);
+  await disableUser(admin, disabledOperator.user);
   // The server refuses this request, and tells the admin of the record that is left on the phone.
   await disabledOperator.api.send('GET', '/sync?since=0', undefined, { 'X-Pending-Count': '1' });
 

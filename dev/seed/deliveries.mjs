@@ -1,6 +1,6 @@
 import { createRandom } from '../../tools/reader/scene/random.mjs';
 
-// `catalogueIndex` is the product's position in a new company's catalogue. Every gross weight
+// `catalogueIndex` is the product's index in a new company's catalogue. Every gross weight
 // needs one generated photo, so the receipts draw from short lists.
 const OLIVES = {
   catalogueIndex: 0,
@@ -31,7 +31,7 @@ const APPLES = {
 const LOADS = [...Array(6).fill(OLIVES), ...Array(3).fill(KIWIS), OLIVE_OIL, APPLES];
 
 /**
- * What is unusual about a delivery, by its position from the latest one.
+ * What is unusual about a delivery, by its index counted from the latest one.
  * @type {Record<number, Partial<Delivery>>}
  */
 const IRREGULARITIES = {

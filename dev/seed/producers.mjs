@@ -4,7 +4,7 @@ import { v5 as deriveUuid } from 'uuid';
 import { createRandom } from '../../tools/reader/scene/random.mjs';
 
 // Each name with the local part of its email address. Everyone here is invented.
-const REGULAR_SUPPLIERS = [
+const REGULAR_PRODUCERS = [
   ['Νίκος Παπαδάκης', 'n.papadakis'],
   ['Ελένη Καρρά', 'e.karra'],
   ['Γιώργος Μάνος', 'g.manos'],
@@ -98,7 +98,7 @@ export const seedProducers = async ({ api, user }) => {
     return producers[0];
   };
 
-  const regular = await Promise.all(REGULAR_SUPPLIERS.map(createProducer));
+  const regular = await Promise.all(REGULAR_PRODUCERS.map(createProducer));
   const withoutEmail = await createProducer(['Σωτήρης Μπούκας', null]);
   const archived = await createProducer(['Αριστείδης Πανταζής', 'a.pantazis']);
   await api.request('POST', '/producers', {

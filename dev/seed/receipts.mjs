@@ -25,13 +25,13 @@ const describeCrateCorrection = ({ id, grossKg, crates, crateWeightKg, container
 const sendFollowUp = ({ api, user }, followUp, receipt) => {
   const { correctionReason, voidReason } = TEXTS[receipt.snapshot.company.language];
   const atMs = Math.min(Date.parse(receipt.issuedAt) + FOLLOW_UP_DELAY_MS, Date.now());
-  const signature = { byUid: user.uid, at: new Date(atMs).toISOString() };
+  const authorFields = { byUid: user.uid, at: new Date(atMs).toISOString() };
 
   if (followUp === 'review') {
     return api.request('POST', `/receipts/${receipt.id}/review`, {
       revision: 1,
       reasons: ['out_of_tolerance'],
-      ...signature,
+      ...authorFields,
     });
   }
   const change =
@@ -42,7 +42,7 @@ const sendFollowUp = ({ api, user }, followUp, receipt) => {
     id: randomUUID(),
     receiptId: receipt.id,
     ...change,
-    ...signature,
+    ...authorFields,
   });
 };
 

@@ -24,7 +24,7 @@ export const startWatchedServer = async ({ port, environment, onOutput }) => {
   };
   await rebuildAndStart();
 
-  const restart = () =>
+  const restartServer = () =>
     rebuildAndStart().then(
       () => onOutput('Restarted', 'server'),
       (error) => onOutput(error.message, 'server'),
@@ -35,7 +35,7 @@ export const startWatchedServer = async ({ port, environment, onOutput }) => {
   watch(SOURCE_DIRECTORIES, { cwd: REPOSITORY_DIRECTORY, ignoreInitial: true }).on('all', () => {
     clearTimeout(timeoutId);
     timeoutId = setTimeout(() => {
-      lastRestart = lastRestart.then(restart);
+      lastRestart = lastRestart.then(restartServer);
     }, DEBOUNCE_MS);
   });
 };
