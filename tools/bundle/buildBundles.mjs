@@ -4,17 +4,12 @@ import { mkdirSync, readFileSync, rmSync, statSync } from 'node:fs';
 import path from 'node:path';
 
 import { findDevelopmentSources } from './findDevelopmentSources.mjs';
+import { getHermescPath } from './getHermescPath.mjs';
 
 const PLATFORMS = ['android', 'ios'];
 const ROOT_DIRECTORY = path.resolve(import.meta.dirname, '../..');
 const OUTPUT_DIRECTORY = path.join(ROOT_DIRECTORY, 'build/bundles');
 const REACT_NATIVE_CLI_PATH = path.join(ROOT_DIRECTORY, 'node_modules/react-native/cli.js');
-const HERMESC_PATH = path.join(
-  ROOT_DIRECTORY,
-  'node_modules/hermes-compiler/hermesc',
-  { darwin: 'osx-bin', linux: 'linux64-bin', win32: 'win64-bin' }[process.platform],
-  'hermesc',
-);
 
 const runProgram = (programPath, programArguments) =>
   execFileSync(programPath, programArguments, {
@@ -70,7 +65,12 @@ const buildBundle = (platform) => {
     throw new Error(`The ${platform} release bundle contains ${developmentSources.join(', ')}`);
   }
 
-  runProgram(HERMESC_PATH, ['-emit-binary', '-O', '-w', '-out', bytecodePath, bundlePath]);
+  const hermescPath = getHermescPath(process);
+  if (!hermescPath) {
+    console.warn(`${platform}: not compiled, no hermesc for ${process.platform}-${process.arch}`);
+    return;
+  }
+  runProgram(hermescPath, ['-emit-binary', '-O', '-w', '-out', bytecodePath, bundlePath]);
   const megabytes = (statSync(bytecodePath).size / 1e6).toFixed(1);
   console.log(`${platform}: ${sources.length} modules, ${megabytes} MB of Hermes bytecode`);
 };
