@@ -19,7 +19,7 @@ const COMPRESSION_THRESHOLD_BYTES = 16 * 1024;
 // Longer than the idle timeout of usual proxies, which would otherwise reuse a closing connection.
 const KEEP_ALIVE_TIMEOUT_MS = 125_000;
 
-// Access is checked on every request, so no cache may answer in the server's place.
+// Access is checked on every request, so no response may be cached.
 const disableCaching = (_, response, next) => {
   response.setHeader('Cache-Control', 'no-store');
   next();

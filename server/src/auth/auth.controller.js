@@ -16,6 +16,9 @@ import {
 } from '../http/decorators.js';
 import { AuthService } from './auth.service.js';
 
+/** @import * as z from 'zod' */
+/** @import { ActiveSession, NewSession } from './sessions.store.js' */
+
 /** Sessions and passwords. No route creates an account. */
 @Controller('auth')
 @Dependencies(AuthService)
@@ -24,6 +27,11 @@ export class AuthController {
     this.auth = auth;
   }
 
+  /**
+   * @param {z.infer<typeof loginInputSchema>} input
+   * @param {string} ipAddress
+   * @returns {Promise<NewSession>}
+   */
   @Post('login')
   @Public()
   @Responds(sessionSchema)
@@ -32,6 +40,11 @@ export class AuthController {
     return this.auth.logIn(input, ipAddress);
   }
 
+  /**
+   * @param {z.infer<typeof activationInputSchema>} input
+   * @param {string} ipAddress
+   * @returns {Promise<NewSession>}
+   */
   @Post('activate')
   @Public()
   @Responds(sessionSchema)
@@ -40,6 +53,12 @@ export class AuthController {
     return this.auth.activateAccount(input, ipAddress);
   }
 
+  /**
+   * @param {ActiveSession} session
+   * @param {z.infer<typeof passwordInputSchema>} input
+   * @param {string} ipAddress
+   * @returns {Promise<void>}
+   */
   @Post('password')
   @RequirePermission('view')
   @RespondsWithoutContent()
@@ -48,6 +67,10 @@ export class AuthController {
     return this.auth.changePassword(session, input, ipAddress);
   }
 
+  /**
+   * @param {ActiveSession} session
+   * @returns {Promise<void>}
+   */
   @Post('logout')
   @RequirePermission('view')
   @RespondsWithoutContent()

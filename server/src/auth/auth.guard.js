@@ -21,6 +21,10 @@ export class AuthGuard {
     this.notices = notices;
   }
 
+  /**
+   * @param {import('@nestjs/common').ExecutionContext} context
+   * @returns {Promise<true>} Rejects with a 401 or a 403.
+   */
   async canActivate(context) {
     const targets = [context.getHandler(), context.getClass()];
     if (this.reflector.getAllAndOverride(IS_PUBLIC_KEY, targets)) return true;

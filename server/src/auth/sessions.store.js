@@ -15,6 +15,8 @@ import { Session } from './session.model.js';
  * @property {import('@kantari/core').User} user
  */
 
+/** @typedef {{token: string, user: import('@kantari/core').User, devicePrefix: string}} NewSession */
+
 const IDLE_TIMEOUT_MS = moment.duration(180, 'days').asMilliseconds();
 const RENEWAL_INTERVAL_MS = moment.duration(1, 'day').asMilliseconds();
 
@@ -31,7 +33,7 @@ const getExpiryDate = () => new Date(Date.now() + IDLE_TIMEOUT_MS);
  * @param {WriteContext} context
  * @param {import('../users/user.model.js').User} user
  * @param {{deviceId: string, deviceName: string}} deviceInput
- * @returns {Promise<{token: string, user: import('@kantari/core').User, devicePrefix: string}>}
+ * @returns {Promise<NewSession>}
  */
 export const createSession = async (context, user, deviceInput) => {
   const { transaction } = context;

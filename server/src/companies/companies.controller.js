@@ -5,6 +5,8 @@ import * as z from 'zod';
 import { CurrentUser, RequirePermission, Responds } from '../http/decorators.js';
 import { CompaniesService } from './companies.service.js';
 
+/** @import { Company, User } from '@kantari/core' */
+
 export const setupStepsInputSchema = z.object({
   steps: z.array(z.enum(SETUP_STEPS)).max(SETUP_STEPS.length),
 });
@@ -18,6 +20,11 @@ export class CompaniesController {
     this.companies = companies;
   }
 
+  /**
+   * @param {User} user
+   * @param {z.infer<typeof companyInputSchema>} input
+   * @returns {Promise<Company>}
+   */
   @Put()
   @Responds(companySchema)
   @Bind(CurrentUser(), Body({ schema: companyInputSchema }))
@@ -25,6 +32,11 @@ export class CompaniesController {
     return this.companies.updateCompany(user, input);
   }
 
+  /**
+   * @param {User} user
+   * @param {{steps: string[]}} input
+   * @returns {Promise<Company>}
+   */
   @Post('setup-steps')
   @Responds(companySchema)
   @Bind(CurrentUser(), Body({ schema: setupStepsInputSchema }))

@@ -3,6 +3,9 @@ import { Dependencies, Injectable } from '@nestjs/common';
 import { TransactionsService } from '../database/transactions.service.js';
 import { completeSetupSteps, serializeCompany } from './companies.store.js';
 
+/** @import { Company, companyInputSchema } from '@kantari/core' */
+/** @import * as z from 'zod' */
+
 /** Changes the caller's own company. */
 @Injectable()
 @Dependencies(TransactionsService)
@@ -11,6 +14,11 @@ export class CompaniesService {
     this.transactions = transactions;
   }
 
+  /**
+   * @param {{companyId: string}} caller
+   * @param {z.infer<typeof companyInputSchema>} input
+   * @returns {Promise<Company>}
+   */
   updateCompany({ companyId }, input) {
     return this.transactions.write(companyId, async (context) => {
       const { version, transaction } = context;
@@ -19,6 +27,11 @@ export class CompaniesService {
     });
   }
 
+  /**
+   * @param {{companyId: string}} caller
+   * @param {string[]} steps
+   * @returns {Promise<Company>}
+   */
   addSetupSteps({ companyId }, steps) {
     return this.transactions.write(companyId, async (context) =>
       serializeCompany(await completeSetupSteps(context, steps)),

@@ -16,6 +16,7 @@ export class HealthController {
     this.database = database;
   }
 
+  /** @returns {Promise<import('@nestjs/terminus').HealthCheckResult>} */
   @Get()
   @Public()
   @HealthCheck()

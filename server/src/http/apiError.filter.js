@@ -26,6 +26,10 @@ const toApiError = (error) => {
 export class ApiErrorFilter {
   logger = new Logger(ApiErrorFilter.name);
 
+  /**
+   * @param {Error} error
+   * @param {import('@nestjs/common').ArgumentsHost} host
+   */
   catch(error, host) {
     const response = host.switchToHttp().getResponse();
     const apiError = toApiError(error);

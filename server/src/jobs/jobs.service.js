@@ -70,7 +70,7 @@ export class JobsService {
    * @returns {Promise<void>}
    */
   async enqueue({ transaction }, queueName, data, delaySeconds = 0) {
-    const db = this.createExecutor(transaction);
+    const db = this.#createExecutor(transaction);
     await this.boss.send(queueName, data, { ...JOB_OPTIONS, startAfter: delaySeconds, db });
   }
 
@@ -83,7 +83,7 @@ export class JobsService {
    */
   reschedule(job, data, delaySeconds) {
     return this.sequelize.transaction(async (transaction) => {
-      const db = this.createExecutor(transaction);
+      const db = this.#createExecutor(transaction);
       const { affected } = await this.boss.deleteJob(job.name, job.id, { db });
       if (affected > 0) await this.enqueue({ transaction }, job.name, data, delaySeconds);
     });
@@ -94,18 +94,18 @@ export class JobsService {
    * @param {{queueName: string, concurrency: number, handleJob: (job: Job) => Promise<void>}} worker
    */
   startWorker(worker) {
-    this.workers.push(this.pollQueue(worker));
+    this.workers.push(this.#pollQueue(worker));
   }
 
   // pg-boss's own worker waits for a whole batch and then for the polling interval. This loop
   // refills each free slot at once, so a backlog drains at the speed of its handler.
-  async pollQueue({ queueName, concurrency, handleJob }) {
+  async #pollQueue({ queueName, concurrency, handleJob }) {
     const runs = new Set();
     while (!this.isStopping) {
       // `fetch` resolves to an empty list while the database is unreachable.
       const jobs = await this.boss.fetch(queueName, { batchSize: concurrency - runs.size });
       for (const job of jobs) {
-        const run = this.runJob(job, handleJob).then(() => runs.delete(run));
+        const run = this.#runJob(job, handleJob).then(() => runs.delete(run));
         runs.add(run);
       }
       if (jobs.length === 0) await delay(POLL_INTERVAL_MS);
@@ -114,7 +114,7 @@ export class JobsService {
     await Promise.all(runs);
   }
 
-  async runJob(job, handleJob) {
+  async #runJob(job, handleJob) {
     const logFailure = (err) =>
       this.logger.error({ msg: 'Job failed', queueName: job.name, jobId: job.id, err });
     try {
@@ -126,7 +126,7 @@ export class JobsService {
     }
   }
 
-  createExecutor(transaction) {
+  #createExecutor(transaction) {
     return {
       executeSql: async (sql, values) => {
         const bind = values.map((value) => value ?? null);

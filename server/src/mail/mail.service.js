@@ -52,24 +52,24 @@ export class MailService {
   /** @param {EmailWorker} worker */
   startWorker(worker) {
     const { queueName, concurrency } = worker;
-    const handleJob = (job) => this.attemptDelivery(job, worker);
+    const handleJob = (job) => this.#attemptDelivery(job, worker);
     this.jobs.startWorker({ queueName, concurrency, handleJob });
   }
 
   // Only an SMTP failure counts as an attempt. After any other error the queue runs the job again.
-  async attemptDelivery(job, worker) {
+  async #attemptDelivery(job, worker) {
     const email = await worker.composeEmail(job.data);
     if (!email) return;
     try {
-      await this.sendEmail(email);
+      await this.#sendEmail(email);
     } catch (error) {
-      await this.handleSmtpFailure(job, worker, error);
+      await this.#handleSmtpFailure(job, worker, error);
       return;
     }
     await worker.onSent?.(job.data, email);
   }
 
-  async handleSmtpFailure(job, worker, error) {
+  async #handleSmtpFailure(job, worker, error) {
     const attemptCount = (job.data.attemptCount ?? 0) + 1;
     const data = { ...job.data, attemptCount };
     this.logger.warn({ msg: 'SMTP delivery failed', queueName: job.name, ...data, err: error });
@@ -81,7 +81,7 @@ export class MailService {
     await this.jobs.reschedule(job, data, delaySeconds);
   }
 
-  sendEmail({ fromName, messageKey, subject, ...content }) {
+  #sendEmail({ fromName, messageKey, subject, ...content }) {
     const [sender] = parseAddresses(this.config.mailFrom);
     return this.transport.sendMail({
       ...content,

@@ -6,7 +6,7 @@ import { Dependencies, Injectable } from '@nestjs/common';
 
 import { CONFIG } from '../config/config.js';
 
-// A new directory entry survives a power cut only after its directory is flushed.
+// A new directory entry is durable only after its directory is flushed.
 const flushDirectory = async (directory) => {
   const handle = await open(directory, 'r');
   await handle.sync().finally(() => handle.close());
@@ -29,19 +29,24 @@ export class MediaService {
     }
   }
 
+  /**
+   * @param {string} companyId
+   * @param {string} checksum
+   * @returns {Promise<Buffer>}
+   */
   loadPhoto(companyId, checksum) {
-    return readFile(this.getPhotoPath(companyId, checksum));
+    return readFile(this.#getPhotoPath(companyId, checksum));
   }
 
   /**
-   * Resolves once the file is on disk. No process ever sees a part of it.
+   * Resolves once the file is on disk. The write is atomic.
    * @param {string} companyId
    * @param {string} checksum
    * @param {Buffer} jpeg
    * @returns {Promise<void>}
    */
   async savePhoto(companyId, checksum, jpeg) {
-    const photoPath = this.getPhotoPath(companyId, checksum);
+    const photoPath = this.#getPhotoPath(companyId, checksum);
     const companyDirectory = path.dirname(photoPath);
     const createdDirectory = await mkdir(companyDirectory, { recursive: true });
     if (createdDirectory) await flushDirectory(this.mediaDirectory);
@@ -57,7 +62,7 @@ export class MediaService {
     await flushDirectory(companyDirectory);
   }
 
-  getPhotoPath(companyId, checksum) {
+  #getPhotoPath(companyId, checksum) {
     return path.join(this.mediaDirectory, companyId, `${checksum}.jpg`);
   }
 }

@@ -13,6 +13,11 @@ export class NoticesController {
     this.notices = notices;
   }
 
+  /**
+   * @param {import('@kantari/core').User} user
+   * @param {string} id
+   * @returns {Promise<void>}
+   */
   @Delete(':id')
   @RespondsWithoutContent()
   @Bind(CurrentUser(), Param('id', { schema: idSchema }))

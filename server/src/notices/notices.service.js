@@ -15,6 +15,11 @@ export class NoticesService {
     this.jobs = jobs;
   }
 
+  /**
+   * @param {import('../auth/sessions.store.js').ActiveSession} session
+   * @param {number} pendingCount
+   * @returns {Promise<void>}
+   */
   reportUnsentWork({ user, deviceId }, pendingCount) {
     return this.transactions.write(user.companyId, async (context) => {
       const { companyId, transaction } = context;
@@ -36,7 +41,12 @@ export class NoticesService {
     });
   }
 
-  // The row stays, so that the phone's next request does not notify the admins again.
+  /**
+   * The row stays, so that the phone's next request does not notify the admins again.
+   * @param {{companyId: string}} caller
+   * @param {string} id
+   * @returns {Promise<void>}
+   */
   dismissNotice({ companyId }, id) {
     return this.transactions.write(companyId, async ({ transaction }) => {
       const [rowCount] = await Notice.update(

@@ -11,6 +11,8 @@ import {
 } from '../http/decorators.js';
 import { PhotosService } from './photos.service.js';
 
+/** @import { User } from '@kantari/core' */
+
 /** Photo upload and download. The weighing in the upload path need not exist yet. */
 @Controller()
 @Dependencies(PhotosService)
@@ -19,6 +21,11 @@ export class PhotosController {
     this.photos = photos;
   }
 
+  /**
+   * @param {User} user
+   * @param {Buffer} bytes
+   * @returns {Promise<{checksum: string, photoUrl: string}>}
+   */
   @Post('weighings/:id/photo')
   @RequirePermission('weigh')
   @AcceptsFile({ fieldName: 'photo', maxBytes: LIMITS.maxPhotoBytes, errorCode: 'photo_too_large' })
@@ -28,6 +35,11 @@ export class PhotosController {
     return this.photos.uploadPhoto(user, bytes);
   }
 
+  /**
+   * @param {User} user
+   * @param {string} checksum
+   * @returns {Promise<StreamableFile>}
+   */
   @Get('photos/:checksum')
   @RequirePermission('view')
   @RespondsWithFile('image/jpeg')

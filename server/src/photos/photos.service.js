@@ -19,6 +19,11 @@ export class PhotosService {
     this.receiptWriter = receiptWriter;
   }
 
+  /**
+   * @param {{companyId: string}} caller
+   * @param {Buffer} bytes
+   * @returns {Promise<{checksum: string, photoUrl: string}>}
+   */
   async uploadPhoto({ companyId }, bytes) {
     const checksum = hash('sha256', bytes);
     await this.media.savePhoto(companyId, checksum, await normalizePhoto(bytes));
@@ -30,6 +35,11 @@ export class PhotosService {
     return { checksum, photoUrl: getPhotoUrl(checksum) };
   }
 
+  /**
+   * @param {{companyId: string}} caller
+   * @param {string} checksum
+   * @returns {Promise<Buffer>}
+   */
   async downloadPhoto({ companyId }, checksum) {
     const photo = await getPhoto({ companyId }, checksum);
     return this.media.loadPhoto(photo.companyId, photo.checksum);

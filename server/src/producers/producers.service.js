@@ -54,6 +54,11 @@ export class ProducersService {
     this.transactions = transactions;
   }
 
+  /**
+   * @param {{companyId: string}} caller
+   * @param {import('@kantari/core').ProducerChange} change
+   * @returns {Promise<{producers: import('@kantari/core').Producer[]}>}
+   */
   changeProducer({ companyId }, change) {
     return this.transactions.write(companyId, async (context) => {
       await OPERATIONS[change.operation](context, change);

@@ -5,6 +5,9 @@ import { createIdConflictError } from '../http/apiError.js';
 import { Product } from './product.model.js';
 import { findProducts, saveProduct } from './products.store.js';
 
+/** @import * as core from '@kantari/core' */
+/** @import * as z from 'zod' */
+
 /** Maintains a company's catalogue. */
 @Injectable()
 @Dependencies(TransactionsService)
@@ -13,6 +16,12 @@ export class ProductsService {
     this.transactions = transactions;
   }
 
+  /**
+   * @param {{companyId: string}} caller
+   * @param {string} id
+   * @param {z.infer<typeof core.productInputSchema>} input
+   * @returns {Promise<core.Product>}
+   */
   putProduct({ companyId }, id, input) {
     return this.transactions.write(companyId, async (context) => {
       const { transaction } = context;

@@ -31,11 +31,11 @@ export class LateReadingWorker {
       queueName: QUEUES.lateReading,
       // One photo at a time, so the reader always has a thread for an operator who is waiting.
       concurrency: 1,
-      handleJob: ({ data }) => this.readReceiptPhotos(data),
+      handleJob: ({ data }) => this.#readReceiptPhotos(data),
     });
   }
 
-  async readReceiptPhotos({ companyId, receiptId }) {
+  async #readReceiptPhotos({ companyId, receiptId }) {
     const { weighings } = await this.transactions.read(companyId, (context) =>
       getReceipt(context, receiptId),
     );

@@ -13,6 +13,11 @@ export class ReadingController {
     this.reading = reading;
   }
 
+  /**
+   * @param {import('@kantari/core').User} user
+   * @param {{checksum: string}} input
+   * @returns {Promise<{readKg: number | null, confidence: number}>}
+   */
   @Post('weighings/:id/read')
   @Responds(readingSchema)
   @Bind(CurrentUser(), Body({ schema: photoReferenceSchema }), Param('id', { schema: idSchema }))

@@ -36,13 +36,13 @@ export class ReadingService {
     const photo = await getPhoto({ companyId }, checksum);
     if (photo.readConfidence === null) {
       const jpeg = await this.media.loadPhoto(companyId, checksum);
-      const { readKg, confidence } = await this.runReader(jpeg);
+      const { readKg, confidence } = await this.#runReader(jpeg);
       await photo.update({ readKg, readConfidence: confidence });
     }
     return { readKg: photo.readKg, confidence: photo.readConfidence };
   }
 
-  async runReader(jpeg) {
+  async #runReader(jpeg) {
     try {
       return await this.reader.readPhoto(jpeg);
     } catch (error) {

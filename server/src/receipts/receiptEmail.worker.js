@@ -33,14 +33,14 @@ export class ReceiptEmailWorker {
     this.mail.startWorker({
       queueName: QUEUES.receiptEmail,
       concurrency: CONCURRENCY,
-      composeEmail: (data) => this.composeEmail(data),
+      composeEmail: (data) => this.#composeEmail(data),
       onSent: (data, { to }) =>
-        this.saveOutcome(data, { emailState: 'sent', sentAt: new Date(), sentTo: to }),
-      onFailed: (data) => this.saveOutcome(data, { emailState: 'failed' }),
+        this.#saveOutcome(data, { emailState: 'sent', sentAt: new Date(), sentTo: to }),
+      onFailed: (data) => this.#saveOutcome(data, { emailState: 'failed' }),
     });
   }
 
-  async composeEmail(data) {
+  async #composeEmail(data) {
     const { companyId, emailId } = data;
     const [receipt] = await this.transactions.read(companyId, (context) =>
       findReceipts(context, getPendingCondition(data)),
@@ -49,7 +49,7 @@ export class ReceiptEmailWorker {
 
     const producer = await getCanonicalProducer({ companyId }, receipt.producerId);
     if (producer.email === null) {
-      await this.saveOutcome(data, { emailState: 'no_address' });
+      await this.#saveOutcome(data, { emailState: 'no_address' });
       return null;
     }
     const { fileName, content } = await this.pdfs.renderPdf(companyId, receipt);
@@ -62,7 +62,7 @@ export class ReceiptEmailWorker {
     };
   }
 
-  saveOutcome(data, outcome) {
+  #saveOutcome(data, outcome) {
     return this.transactions.write(data.companyId, ({ version, transaction }) =>
       Receipt.update({ ...outcome, version }, { where: getPendingCondition(data), transaction }),
     );

@@ -23,6 +23,8 @@ import { CurrentUser, RequirePermission, Responds, RespondsWithFile } from '../h
 import { ReceiptPdfService } from './receiptPdf.service.js';
 import { ReceiptsService } from './receipts.service.js';
 
+/** @import { CorrectionInput, Receipt, ReceiptInput, ReviewInput, User } from '@kantari/core' */
+
 const ReceiptId = () => Param('id', { schema: idSchema });
 
 /** Receipts and their corrections. Phones read receipts through sync. */
@@ -35,6 +37,11 @@ export class ReceiptsController {
     this.pdfs = pdfs;
   }
 
+  /**
+   * @param {User} user
+   * @param {ReceiptInput} input
+   * @returns {Promise<Receipt>}
+   */
   @Post('receipts')
   @Responds(receiptSchema)
   @Bind(CurrentUser(), Body({ schema: receiptInputSchema }))
@@ -42,6 +49,11 @@ export class ReceiptsController {
     return this.receipts.issueReceipt(user, input);
   }
 
+  /**
+   * @param {User} user
+   * @param {CorrectionInput} input
+   * @returns {Promise<Receipt>}
+   */
   @Post('corrections')
   @Responds(receiptSchema)
   @Bind(CurrentUser(), Body({ schema: correctionInputSchema }))
@@ -49,6 +61,12 @@ export class ReceiptsController {
     return this.receipts.correctReceipt(user, input);
   }
 
+  /**
+   * @param {User} user
+   * @param {string} id
+   * @param {{id: string}} input
+   * @returns {Promise<Receipt>}
+   */
   @Post('receipts/:id/resend')
   @Responds(receiptSchema)
   @Bind(CurrentUser(), ReceiptId(), Body({ schema: resendInputSchema }))
@@ -56,6 +74,12 @@ export class ReceiptsController {
     return this.receipts.resendReceipt(user, id, input);
   }
 
+  /**
+   * @param {User} user
+   * @param {string} id
+   * @param {ReviewInput} input
+   * @returns {Promise<Receipt>}
+   */
   @Post('receipts/:id/review')
   @Responds(receiptSchema)
   @Bind(CurrentUser(), ReceiptId(), Body({ schema: reviewInputSchema }))
@@ -63,6 +87,12 @@ export class ReceiptsController {
     return this.receipts.reviewReceipt(user, id, input);
   }
 
+  /**
+   * @param {User} user
+   * @param {string} id
+   * @param {{revision: number}} input
+   * @returns {Promise<Receipt>}
+   */
   @Post('receipts/:id/share')
   @Responds(receiptSchema)
   @Bind(CurrentUser(), ReceiptId(), Body({ schema: shareInputSchema }))
@@ -70,6 +100,12 @@ export class ReceiptsController {
     return this.receipts.markShared(user, id, input);
   }
 
+  /**
+   * @param {User} user
+   * @param {string} id
+   * @param {{checksum: string}} input
+   * @returns {Promise<Receipt>}
+   */
   @Post('receipts/:id/lost-photo')
   @Responds(receiptSchema)
   @Bind(CurrentUser(), ReceiptId(), Body({ schema: photoReferenceSchema }))
@@ -77,6 +113,11 @@ export class ReceiptsController {
     return this.receipts.markPhotoLost(user, id, input);
   }
 
+  /**
+   * @param {User} user
+   * @param {string} id
+   * @returns {Promise<StreamableFile>}
+   */
   @Get('receipts/:id/pdf')
   @RequirePermission('view')
   @RespondsWithFile('application/pdf')

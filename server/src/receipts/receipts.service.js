@@ -18,6 +18,8 @@ import { getIssueState, getReceipt } from './receipts.store.js';
 import { ReceiptWriterService } from './receiptWriter.service.js';
 import { Resend } from './resend.model.js';
 
+/** @import { CorrectionInput, Receipt, ReceiptInput, ReviewInput, User } from '@kantari/core' */
+
 // Validation puts the keys in schema order, so equal content has equal JSON. With the company id
 // in the hash, another company's request is never taken for a replay.
 const hashInput = (companyId, input) => hash('sha256', JSON.stringify([companyId, input]));
@@ -40,6 +42,11 @@ export class ReceiptsService {
     this.writer = writer;
   }
 
+  /**
+   * @param {User} user
+   * @param {ReceiptInput} input
+   * @returns {Promise<Receipt>}
+   */
   issueReceipt(user, input) {
     const inputHash = hashInput(user.companyId, input);
     // Derived before the lock is taken; the author's name follows under it.
@@ -71,10 +78,15 @@ export class ReceiptsService {
     });
   }
 
+  /**
+   * @param {User} user
+   * @param {CorrectionInput} input
+   * @returns {Promise<Receipt>}
+   */
   correctReceipt(user, input) {
     const inputHash = hashInput(user.companyId, input);
 
-    return this.changeReceipt(user, input.receiptId, async (stored, context) => {
+    return this.#changeReceipt(user, input.receiptId, async (stored, context) => {
       const { transaction } = context;
       const storedCorrection = await Correction.findByPk(input.id, { transaction });
       if (storedCorrection?.inputHash === inputHash) return stored;
@@ -93,8 +105,14 @@ export class ReceiptsService {
     });
   }
 
+  /**
+   * @param {User} user
+   * @param {string} receiptId
+   * @param {{id: string}} input
+   * @returns {Promise<Receipt>}
+   */
   resendReceipt(user, receiptId, { id }) {
-    return this.changeReceipt(user, receiptId, async (stored, { transaction }) => {
+    return this.#changeReceipt(user, receiptId, async (stored, { transaction }) => {
       const [resend, isNew] = await Resend.findOrBuild({ where: { receiptId, id }, transaction });
       if (!isNew) return stored;
       await resend.save({ transaction });
@@ -102,22 +120,40 @@ export class ReceiptsService {
     });
   }
 
+  /**
+   * @param {User} user
+   * @param {string} receiptId
+   * @param {ReviewInput} input
+   * @returns {Promise<Receipt>}
+   */
   reviewReceipt(user, receiptId, input) {
-    return this.changeReceipt(user, receiptId, async (stored, context) => {
+    return this.#changeReceipt(user, receiptId, async (stored, context) => {
       const reviewer = await getUser(context, input.byUid);
       return applyReview(stored, input, reviewer.displayName);
     });
   }
 
+  /**
+   * @param {User} user
+   * @param {string} receiptId
+   * @param {{revision: number}} input
+   * @returns {Promise<Receipt>}
+   */
   markShared(user, receiptId, input) {
-    return this.changeReceipt(user, receiptId, (stored) => applyShare(stored, input));
+    return this.#changeReceipt(user, receiptId, (stored) => applyShare(stored, input));
   }
 
+  /**
+   * @param {User} user
+   * @param {string} receiptId
+   * @param {{checksum: string}} input
+   * @returns {Promise<Receipt>}
+   */
   markPhotoLost(user, receiptId, input) {
-    return this.changeReceipt(user, receiptId, (stored) => applyLostPhoto(stored, input));
+    return this.#changeReceipt(user, receiptId, (stored) => applyLostPhoto(stored, input));
   }
 
-  changeReceipt({ companyId }, receiptId, applyChange) {
+  #changeReceipt({ companyId }, receiptId, applyChange) {
     return this.transactions.write(companyId, async (context) => {
       const stored = await getReceipt(context, receiptId);
       const receipt = await applyChange(stored, context);

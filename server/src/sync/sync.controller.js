@@ -5,6 +5,8 @@ import * as z from 'zod';
 import { CurrentUser, RequirePermission, Responds } from '../http/decorators.js';
 import { SyncService } from './sync.service.js';
 
+/** @import { SyncPage, User } from '@kantari/core' */
+
 const syncQuerySchema = z.object({ since: z.coerce.number().int().min(0).default(0) });
 
 /** The pull side of sync. */
@@ -16,6 +18,11 @@ export class SyncController {
     this.sync = sync;
   }
 
+  /**
+   * @param {User} user
+   * @param {{since: number}} query
+   * @returns {Promise<SyncPage>}
+   */
   @Get()
   @Responds(syncPageSchema)
   @Bind(CurrentUser(), Query({ schema: syncQuerySchema }))

@@ -11,6 +11,8 @@ import { findProducts } from '../products/products.store.js';
 import { Receipt } from '../receipts/receipt.model.js';
 import { findReceipts } from '../receipts/receipts.store.js';
 
+/** @import { SyncPage, User } from '@kantari/core' */
+
 // A page ends with the version that reaches one of these counts, about 1 MB of JSON.
 const PAGE_RECEIPT_COUNT = 200;
 const PAGE_WEIGHING_COUNT = 2000;
@@ -87,6 +89,11 @@ export class SyncService {
     this.transactions = transactions;
   }
 
+  /**
+   * @param {User} user
+   * @param {number} since
+   * @returns {Promise<SyncPage>}
+   */
   getPage(user, since) {
     const isAdmin = hasPermission(user.role, 'administer');
     return this.transactions.read(user.companyId, async (context) => ({

@@ -9,7 +9,7 @@ import { MailService } from '../mail/mail.service.js';
 import { renderInvitationEmail } from '../mail/templates/invitationEmail.js';
 import { User } from './user.model.js';
 
-// Each attempt creates its own code, so a code is in clear only in memory and in the email.
+// Each attempt creates its own code, so the plaintext exists only in memory and in the email.
 const composeEmail = async ({ uid, invitationId }) => {
   const { code, ...codeAttributes } = await createOneTimeCode();
   const [, [user]] = await User.update(codeAttributes, {

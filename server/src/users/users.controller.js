@@ -5,6 +5,8 @@ import * as z from 'zod';
 import { CurrentUser, RequirePermission, Responds } from '../http/decorators.js';
 import { UsersService } from './users.service.js';
 
+/** @import { User } from '@kantari/core' */
+
 export const userListSchema = z.object({ users: z.array(userSchema) });
 export const userStatusInputSchema = userSchema.pick({ active: true });
 
@@ -17,6 +19,10 @@ export class UsersController {
     this.users = users;
   }
 
+  /**
+   * @param {User} user
+   * @returns {Promise<{users: User[]}>}
+   */
   @Get()
   @Responds(userListSchema)
   @Bind(CurrentUser())
@@ -24,6 +30,11 @@ export class UsersController {
     return this.users.listUsers(user);
   }
 
+  /**
+   * @param {User} user
+   * @param {z.infer<typeof invitationInputSchema>} input
+   * @returns {Promise<User>}
+   */
   @Post()
   @Responds(userSchema)
   @Bind(CurrentUser(), Body({ schema: invitationInputSchema }))
@@ -31,6 +42,12 @@ export class UsersController {
     return this.users.inviteUser(user, input);
   }
 
+  /**
+   * @param {User} user
+   * @param {string} uid
+   * @param {{active: boolean}} input
+   * @returns {Promise<User>}
+   */
   @Patch(':uid')
   @Responds(userSchema)
   @Bind(CurrentUser(), Param('uid', { schema: idSchema }), Body({ schema: userStatusInputSchema }))
