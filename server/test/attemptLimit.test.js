@@ -32,7 +32,7 @@ it('counts from zero after a successful sign-in', async () => {
   expect(await getOutcome(admin.requestLogin(admin))).toBe('200');
 });
 
-it('answers only 10 of 14 concurrent guesses', async () => {
+it('answers 4 of 14 concurrent failed sign-ins with 429', async () => {
   const outcomes = await failLogins(14, createEmailAddress());
 
   expect(outcomes.filter((outcome) => outcome === '429 too_many_attempts')).toHaveLength(4);

@@ -25,7 +25,7 @@ beforeAll(async () => {
 });
 
 const callRoute = async (client, routeName) => {
-  const routeRequest = await ROUTES[routeName].build(records, client);
+  const routeRequest = await ROUTES[routeName].buildRequest(records, client);
   const outcome = await getOutcome(requestRoute(client, routeName, routeRequest));
   if (routeName === 'POST /auth/logout' && outcome === '204') await client.logIn(client);
   return outcome;
@@ -45,7 +45,9 @@ it.each(PUBLIC_ROUTES)('%s needs no token', async (routeName) => {
   expect(await callRoute(harness.createClient(), routeName)).toBe('200');
 });
 
-describe.each(PROTECTED_ROUTES)('%s', (routeName, { roles, success = '200', foreign }) => {
+describe.each(PROTECTED_ROUTES)('%s', (routeName, route) => {
+  const { roles, successOutcome = '200', otherCompanyOutcome = successOutcome } = route;
+
   it('refuses a request without a token', async () => {
     expect(await callRoute(harness.createClient(), routeName)).toBe('401 unauthenticated');
   });
@@ -63,14 +65,14 @@ describe.each(PROTECTED_ROUTES)('%s', (routeName, { roles, success = '200', fore
   it("gives another company's admin no access to this company's records", async () => {
     const version = await getCompanyVersion();
 
-    expect(await callRoute(otherCompany.admin, routeName)).toBe(foreign ?? success);
+    expect(await callRoute(otherCompany.admin, routeName)).toBe(otherCompanyOutcome);
     expect(await getCompanyVersion()).toBe(version);
   });
 
   it.each(
     ['operator', 'admin', 'accountant'].map((role) => [
       role,
-      roles.includes(role) ? success : '403 forbidden',
+      roles.includes(role) ? successOutcome : '403 forbidden',
     ]),
   )('answers an %s with %s', async (role, expectedOutcome) => {
     expect(await callRoute(clientsByRole[role], routeName)).toBe(expectedOutcome);

@@ -23,7 +23,7 @@ describe('8 writers of 30 receipts each, on two server processes', () => {
       for (let count = 0; count < 30; count += 1) {
         const overrides = { producerId: producer.id, issuedAt: '2001-06-01T10:00:00.000Z' };
         const input = await company.buildReceiptInput(overrides);
-        issuedReceipts.push(await client.submit('/receipts', input));
+        issuedReceipts.push(await client.postForReceipt('/receipts', input));
       }
     };
     let { cursor } = await company.admin.getSyncPage();
@@ -56,7 +56,7 @@ describe('8 writers of 30 receipts each, on two server processes', () => {
 it('gives 8 concurrent replays of a receipt one number', async () => {
   const input = await company.buildReceiptInput({ issuedAt: '2002-06-01T10:00:00.000Z' });
 
-  const receipts = await runOnBothServers(8, (client) => client.submit('/receipts', input));
+  const receipts = await runOnBothServers(8, (client) => client.postForReceipt('/receipts', input));
 
   expect(receipts.map(({ number }) => number)).toEqual([1, 1, 1, 1, 1, 1, 1, 1]);
 });
@@ -64,7 +64,9 @@ it('gives 8 concurrent replays of a receipt one number', async () => {
 it('gives 8 concurrent replays of a correction one revision', async () => {
   const input = buildCorrectionInput(await company.issueReceipt());
 
-  const receipts = await runOnBothServers(8, (client) => client.submit('/corrections', input));
+  const receipts = await runOnBothServers(8, (client) =>
+    client.postForReceipt('/corrections', input),
+  );
 
   expect(receipts.map(({ revision }) => revision)).toEqual([2, 2, 2, 2, 2, 2, 2, 2]);
 });

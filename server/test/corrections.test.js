@@ -20,7 +20,7 @@ beforeEach(async () => {
 });
 
 const submitCorrection = (overrides) =>
-  admin.submit('/corrections', buildCorrectionInput(receipt, overrides));
+  admin.postForReceipt('/corrections', buildCorrectionInput(receipt, overrides));
 
 const attemptCorrection = (overrides) =>
   getOutcome(admin.post('/corrections', buildCorrectionInput(receipt, overrides)));
@@ -61,7 +61,10 @@ describe('a corrected weight', () => {
   it('names the sender when another user sends it', async () => {
     const operator = await company.addUser();
 
-    const { corrections } = await operator.submit('/corrections', buildCorrectionInput(receipt));
+    const { corrections } = await operator.postForReceipt(
+      '/corrections',
+      buildCorrectionInput(receipt),
+    );
 
     expect(corrections).toMatchObject([{ byName: 'Eleni Karra', senderName: 'Maria Lekka' }]);
   });
@@ -88,7 +91,7 @@ describe('void', () => {
   it('counts 0 kg and keeps the number, the bins and the log', async () => {
     await submitCorrection({ newKg: 480 });
 
-    await admin.submit('/corrections', buildVoidInput(receipt));
+    await admin.postForReceipt('/corrections', buildVoidInput(receipt));
 
     expect(await admin.getReceipt(receipt.id)).toMatchObject({
       isVoid: true,
@@ -99,8 +102,8 @@ describe('void', () => {
     });
   });
 
-  it('survives a late correction from another phone', async () => {
-    await admin.submit('/corrections', buildVoidInput(receipt));
+  it('is not undone by a late correction from another phone', async () => {
+    await admin.postForReceipt('/corrections', buildVoidInput(receipt));
 
     expect(await submitCorrection()).toMatchObject({ isVoid: true, netTotalKg: 0, revision: 3 });
   });

@@ -45,7 +45,7 @@ describe('a killed process', () => {
     await harness.restartServer();
     await release();
 
-    const receipt = await admin.submit('/receipts', input);
+    const receipt = await admin.postForReceipt('/receipts', input);
     await harness.waitForJobs();
 
     expect(receipt.number).toBe(1);
@@ -123,7 +123,7 @@ describe('a database outage', () => {
     await release();
     await harness.database.endOutage();
 
-    expect((await admin.submit('/receipts', input)).number).toBe(1);
+    expect((await admin.postForReceipt('/receipts', input)).number).toBe(1);
   });
 
   it('does not lose the outcome of an email that SMTP accepted meanwhile', async () => {

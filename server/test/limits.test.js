@@ -1,7 +1,7 @@
 import sharp from 'sharp';
 
 import { getOutcome } from './support/apiClient.js';
-import { createPhoto } from './support/fixtures.js';
+import { buildCorrectionInput, createPhoto } from './support/fixtures.js';
 import { setUpHarness } from './support/harness.js';
 
 const MEGABYTE = 1024 * 1024;
@@ -78,6 +78,23 @@ it.each([
   const { body } = await admin.post('/receipts', input).expect(400);
 
   expect(body.message).toMatch(expectedMessage);
+});
+
+it('refuses a reason of 501 characters and names the limit', async () => {
+  const input = buildCorrectionInput(await company.issueReceipt(), { reason: 'a'.repeat(501) });
+
+  const { body } = await admin.post('/corrections', input).expect(400);
+
+  expect(body.message).toMatch(/^reason: .*<=500 characters/);
+});
+
+it('refuses an address of 201 characters and names the limit', async () => {
+  const { id } = await admin.addProducer();
+  const change = { operation: 'update', id, fields: { address: 'a'.repeat(201) } };
+
+  const { body } = await admin.post('/producers', change).expect(400);
+
+  expect(body.message).toMatch(/^fields.address: .*<=200 characters/);
 });
 
 it('refuses a JSON body above 1 MB', async () => {

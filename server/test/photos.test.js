@@ -98,7 +98,7 @@ describe("a receipt's photo set", () => {
     });
   });
 
-  it('holds the email while the second of three photos is missing', async () => {
+  it('defers the email while the second of three photos is missing', async () => {
     const photos = await runConcurrently(3, () => createPhoto());
     const { id } = await issueWithPhotos(photos);
 
@@ -147,7 +147,7 @@ describe("a receipt's photo set", () => {
 
 describe('a lost photo', () => {
   const markLost = ({ id }, { checksum }) =>
-    admin.submit(`/receipts/${id}/lost-photo`, { checksum });
+    admin.postForReceipt(`/receipts/${id}/lost-photo`, { checksum });
 
   it('lets the receipt be sent without it', async () => {
     const photo = await createPhoto();

@@ -185,7 +185,7 @@ describe('a deleted producer', () => {
     expect((await company.issueReceipt({ producerId: id })).producerId).toBe(successor.id);
   });
 
-  it('hands its aliases to that producer, so that no chain of aliases forms', async () => {
+  it('reassigns its aliases to that producer, so that no chain of aliases forms', async () => {
     const { id, vat } = await admin.addProducer();
     const alias = await admin.addProducer({ vat });
     await admin.changeProducer('delete', id);

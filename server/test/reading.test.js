@@ -10,6 +10,9 @@ import { setUpHarness } from './support/harness.js';
 // The display shows 520 kg.
 const SCALE_PHOTO_URL = new URL('./reader/fixtures/led.jpg', import.meta.url);
 
+// A test that depends on the reader's result needs the same pixels in every run.
+const NOISE_SEED = 'no display';
+
 const harness = setUpHarness();
 let company;
 let admin;
@@ -39,7 +42,7 @@ describe('a read request', () => {
     [1, 1],
     [4000, 1],
   ])('returns a refusal for %i by %i pixels of noise', async (width, height) => {
-    const photo = await admin.uploadPhoto(await createPhoto({ width, height }));
+    const photo = await admin.uploadPhoto(await createPhoto({ width, height, seed: NOISE_SEED }));
 
     const reading = await getBody(admin.requestReading(photo), readingSchema);
 
@@ -92,7 +95,9 @@ describe('a late reading', () => {
   });
 
   it('records a refusal', async () => {
-    const receipt = await issueWithPhoto(await admin.uploadPhoto(await createPhoto()));
+    const photo = await admin.uploadPhoto(await createPhoto({ seed: NOISE_SEED }));
+
+    const receipt = await issueWithPhoto(photo);
 
     expect(await getFinalWeighing(receipt)).toMatchObject({
       readKg: null,

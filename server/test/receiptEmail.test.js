@@ -33,7 +33,7 @@ const issueSentReceipt = async () => admin.waitForEmailState((await issueReceipt
 const issueWithPhoto = ({ checksum }) => issueReceipt({ weighings: [{ photoChecksum: checksum }] });
 
 const resendReceipt = (receipt, id = randomUUID()) =>
-  admin.submit(`/receipts/${receipt.id}/resend`, { id });
+  admin.postForReceipt(`/receipts/${receipt.id}/resend`, { id });
 
 describe('an issued receipt', () => {
   it("is emailed in the company's name, with its PDF", async () => {
@@ -111,7 +111,7 @@ describe('a correction', () => {
   it('returns the receipt to issued', async () => {
     const receipt = await issueSentReceipt();
 
-    const corrected = await admin.submit('/corrections', buildCorrectionInput(receipt));
+    const corrected = await admin.postForReceipt('/corrections', buildCorrectionInput(receipt));
 
     expect(corrected).toMatchObject({ status: 'issued', sentAt: null, sentTo: null });
   });
@@ -120,7 +120,7 @@ describe('a correction', () => {
     ['Revision 2', buildCorrectionInput],
     ['Void', buildVoidInput],
   ])('sends a PDF marked "%s"', async (mark, buildInput) => {
-    await admin.submit('/corrections', buildInput(await issueSentReceipt()));
+    await admin.postForReceipt('/corrections', buildInput(await issueSentReceipt()));
 
     const [, email] = await mailbox.waitForEmails(2);
 
@@ -133,7 +133,7 @@ describe('a correction', () => {
     await mailbox.waitForAttempts(1);
     mailbox.rejectNext(5);
 
-    await admin.submit('/corrections', buildCorrectionInput(receipt));
+    await admin.postForReceipt('/corrections', buildCorrectionInput(receipt));
     release();
     await harness.waitForJobs();
 

@@ -133,9 +133,9 @@ describe('replay', () => {
     const producer = await admin.addProducer();
     const overrides = { producerId: producer.id, issuedAt: '2007-06-01T10:00:00.000Z' };
     const input = await company.buildReceiptInput(overrides);
-    await admin.submit('/receipts', input);
+    await admin.postForReceipt('/receipts', input);
 
-    await admin.submit('/receipts', input);
+    await admin.postForReceipt('/receipts', input);
 
     await harness.waitForJobs();
     const receipts = (await admin.listReceipts()).filter(({ year }) => year === 2007);
@@ -145,15 +145,15 @@ describe('replay', () => {
 
   it('returns the receipt as it is now', async () => {
     const input = await company.buildReceiptInput();
-    await admin.submit('/receipts', input);
+    await admin.postForReceipt('/receipts', input);
     await admin.waitForEmailState(input.id, 'sent');
 
-    expect((await admin.submit('/receipts', input)).status).toBe('sent');
+    expect((await admin.postForReceipt('/receipts', input)).status).toBe('sent');
   });
 
   it('does not depend on the order of the JSON keys', async () => {
     const input = await company.buildReceiptInput();
-    await admin.submit('/receipts', input);
+    await admin.postForReceipt('/receipts', input);
 
     const reorderedInput = Object.fromEntries(Object.entries(input).reverse());
 
@@ -162,7 +162,7 @@ describe('replay', () => {
 
   it('refuses the same id with other content', async () => {
     const input = await company.buildReceiptInput();
-    await admin.submit('/receipts', input);
+    await admin.postForReceipt('/receipts', input);
 
     const request = admin.post('/receipts', { ...input, note: 'changed' });
 
@@ -248,7 +248,7 @@ describe('review and share', () => {
   it('records who reviewed which revision, and when', async () => {
     const { id } = await company.issueReceipt();
 
-    await admin.submit(`/receipts/${id}/review`, buildReview(1));
+    await admin.postForReceipt(`/receipts/${id}/review`, buildReview(1));
 
     const { review } = await admin.getReceipt(id);
     expect(review).toEqual({ ...buildReview(1), byName: 'Eleni Karra' });
@@ -257,7 +257,7 @@ describe('review and share', () => {
   it('ignores a review of another revision', async () => {
     const { id } = await company.issueReceipt();
 
-    const receipt = await admin.submit(`/receipts/${id}/review`, buildReview(2));
+    const receipt = await admin.postForReceipt(`/receipts/${id}/review`, buildReview(2));
 
     expect(receipt.review).toBeNull();
   });
@@ -265,7 +265,7 @@ describe('review and share', () => {
   it('records the shared revision', async () => {
     const { id } = await company.issueReceipt();
 
-    await admin.submit(`/receipts/${id}/share`, { revision: 1 });
+    await admin.postForReceipt(`/receipts/${id}/share`, { revision: 1 });
 
     expect((await admin.getReceipt(id)).sharedRevision).toBe(1);
   });

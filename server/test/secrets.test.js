@@ -11,7 +11,7 @@ let databaseDump;
 let log;
 let admin;
 
-// Sends credentials down each path that handles them, the failing ones included.
+// Sends credentials through each code path that handles them, the failing ones included.
 beforeAll(async () => {
   await harness.restartServer({ LOG_LEVEL: 'debug' });
   const company = await harness.createCompany();
@@ -55,7 +55,7 @@ it('logs no token, password or one-time code', () => {
   expect(secrets.filter((secret) => log.includes(secret))).toEqual([]);
 });
 
-it('stores no token, password or one-time code in clear, the job table included', () => {
+it('stores no token, password or one-time code in plaintext, the job table included', () => {
   expect(databaseDump).toContain('invitationId');
   expect(secrets.filter((secret) => databaseDump.includes(secret))).toEqual([]);
 });

@@ -52,7 +52,7 @@ describe('products', () => {
     expect(products.at(-1)).toMatchObject({ name: 'Almonds', tolerancePct: 1.5, unit: 'kg' });
   });
 
-  it('keeps the position of an edited product', async () => {
+  it('keeps the sortIndex of an edited product', async () => {
     const [olives] = (await admin.getSyncPage()).products;
 
     const product = await putProduct({ ...olives, name: 'Table olives', active: false });

@@ -79,7 +79,7 @@ describe('incremental sync', () => {
   });
 
   it('returns a receipt once, at its latest revision', async () => {
-    await admin.submit('/corrections', buildCorrectionInput(await issueReceipt()));
+    await admin.postForReceipt('/corrections', buildCorrectionInput(await issueReceipt()));
 
     expect((await admin.getSyncPage(cursor)).receipts).toMatchObject([{ revision: 2 }]);
   });
@@ -101,7 +101,7 @@ describe('incremental sync', () => {
     expect(pages.map(({ producers }) => producers.length)).toEqual([400, 400, 300]);
   });
 
-  it("answers a cursor from the future with the company's version", async () => {
+  it("returns the company's version for a cursor above it", async () => {
     expect((await admin.getSyncPage(cursor + 1_000_000)).cursor).toBe(cursor);
   });
 

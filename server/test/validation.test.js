@@ -22,7 +22,7 @@ beforeAll(async () => {
   ({ admin } = records.company);
 });
 
-const buildRequest = (routeName) => ROUTES[routeName].build(records, admin);
+const buildRequest = (routeName) => ROUTES[routeName].buildRequest(records, admin);
 
 const callRoute = async (routeName, overrides) =>
   getOutcome(requestRoute(admin, routeName, { ...(await buildRequest(routeName)), ...overrides }));

@@ -1,9 +1,9 @@
-import { getVatErrorCode } from '@kantari/core';
 import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
 import Papa from 'papaparse';
 import XLSX from 'xlsx';
 
 import { parseProducerFile } from '../../src/producerImports/parser/parseProducerFile.js';
+import { createVat } from '../support/fixtures.js';
 
 export const ENGLISH_HEADER =
   'Name,VAT number,Tax office,Address,Email,Phone,Plate,VAT status,Accounting code'.split(',');
@@ -16,11 +16,6 @@ export const GREEK_HEADER =
 const SURNAMES = ['Παπαδάκης', 'Ψωμάς-Παπαϊωάννου', 'Αφοί "Ελιά";', "O'Neil", 'Κωνσταντόπουλος'];
 const FIRST_NAMES = ['Γιώργος', 'Κώστας', 'Ηλίας', 'Ο.Ε.'];
 
-const buildVat = (serial) =>
-  [...'0123456789']
-    .map((checkDigit) => `${String(serial).padStart(8, '0')}${checkDigit}`)
-    .find((vat) => getVatErrorCode(vat) === null);
-
 /**
  * A third of the VAT numbers start with one zero and a third with two.
  * @param {number} count
@@ -29,7 +24,7 @@ const buildVat = (serial) =>
 export const buildProducers = (count) =>
   Array.from({ length: count }, (_, index) => ({
     name: `${SURNAMES[index % 5]} ${FIRST_NAMES[index % 4]}`,
-    vat: buildVat(10 ** (5 + (index % 3)) + index),
+    vat: createVat(10 ** (5 + (index % 3)) + index),
     taxOffice: index % 7 === 0 ? '' : 'Καλαμάτας',
     address: `Αθηνών ${index + 1}, Μελιγαλάς, Μεσσηνία`,
     email: index % 4 === 3 ? null : `producer${index}@example.com`,

@@ -51,7 +51,7 @@ describe('an invalid cell', () => {
     expect(rejectedRows).toMatchObject([expectedCause]);
   });
 
-  it('is cut to 200 characters in the report', async () => {
+  it('is truncated to 200 characters in the report', async () => {
     const { rejectedRows } = await parseLines('Name;ΑΦΜ', `${'a'.repeat(5000)};123456783`);
 
     expect(rejectedRows).toMatchObject([{ name: 'a'.repeat(200), value: 'a'.repeat(200) }]);

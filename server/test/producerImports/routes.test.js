@@ -40,30 +40,30 @@ beforeAll(async () => {
 describe('a saved workbook of 900 producers', () => {
   const producers = buildProducers(900);
   const dataRows = producers.map(Object.values);
-  let owner;
+  let importingAdmin;
 
   beforeAll(async () => {
-    ({ admin: owner } = await harness.createCompany());
-    await saveFile(writeXlsx([GREEK_HEADER, ...dataRows]), owner);
+    ({ admin: importingAdmin } = await harness.createCompany());
+    await saveFile(writeXlsx([GREEK_HEADER, ...dataRows]), importingAdmin);
   });
 
   it('reaches the phones through sync', async () => {
-    expect(indexByVat(await listProducers(owner))).toEqual(indexByVat(producers));
+    expect(indexByVat(await listProducers(importingAdmin))).toEqual(indexByVat(producers));
   });
 
   it('completes the setup step', async () => {
-    const { company } = (await owner.getSyncPages()).findLast((page) => page.company);
+    const { company } = (await importingAdmin.getSyncPages()).findLast((page) => page.company);
 
     expect(company.completedSetupSteps).toEqual(['import_producers']);
   });
 
   it('is left unchanged by a second import', async () => {
-    const { cursor } = (await owner.getSyncPages()).at(-1);
+    const { cursor } = (await importingAdmin.getSyncPages()).at(-1);
 
-    const report = await saveFile(writeCsv([ENGLISH_HEADER, ...dataRows]), owner);
+    const report = await saveFile(writeCsv([ENGLISH_HEADER, ...dataRows]), importingAdmin);
 
     expect(report).toMatchObject({ newRows: [], changedRows: [], unchangedCount: 900 });
-    expect((await owner.getSyncPage(cursor)).producers).toEqual([]);
+    expect((await importingAdmin.getSyncPage(cursor)).producers).toEqual([]);
   });
 
   it("is not matched by another company's import", async () => {
@@ -90,7 +90,7 @@ describe('POST /admin/producer-imports/preview', () => {
     expect(await getOutcome(uploadFile('/preview', bytes))).toBe(expectedOutcome);
   });
 
-  it('refuses a workbook with a value in its very last cell, and stays up', async () => {
+  it('refuses a workbook with a value in cell XFD1048576 without crashing the server', async () => {
     const bytes = writeXlsxWithRowsXml('<row r="1048576"><c r="XFD1048576"><v>1</v></c></row>');
 
     expect(await getOutcome(uploadFile('/preview', bytes))).toBe('413 import_too_large');

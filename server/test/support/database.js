@@ -2,13 +2,18 @@ import { randomBytes } from 'node:crypto';
 
 import pg from 'pg';
 
-const SERVER_URL = process.env.DATABASE_URL ?? 'postgres://postgres@localhost:5432/kantari_dev';
+const SERVER_URL = process.env.DATABASE_URL || 'postgres://postgres@localhost:5432/kantari_dev';
 
 const getDatabaseUrl = (name) => Object.assign(new URL(SERVER_URL), { pathname: name }).href;
 
 const connectClient = async (name) => {
   const client = new pg.Client(getDatabaseUrl(name));
-  await client.connect();
+  await client.connect().catch((cause) => {
+    throw new Error(
+      `Cannot connect to PostgreSQL at ${client.host}:${client.port}: ${cause.message || cause.code}. Start it, or set DATABASE_URL.`,
+      { cause },
+    );
+  });
   return client;
 };
 

@@ -1,4 +1,4 @@
-import { hash, randomBytes, randomInt, randomUUID } from 'node:crypto';
+import { createHash, hash, randomBytes, randomInt, randomUUID } from 'node:crypto';
 
 import { getVatErrorCode } from '@kantari/core';
 import sharp from 'sharp';
@@ -21,11 +21,14 @@ export const createEmailAddress = () => `${randomUUID()}@example.com`;
 /** @returns {string} */
 export const createPassword = () => randomBytes(12).toString('hex');
 
-/** @returns {string} A random VAT number with a correct check digit. */
-export const createVat = () => {
-  const body = randomInt(10_000_000, 100_000_000);
-  return [...'0123456789'].map((digit) => `${body}${digit}`).find((vat) => !getVatErrorCode(vat));
-};
+/**
+ * @param {number} [serial] The first eight digits, random by default.
+ * @returns {string} A VAT number with a correct check digit.
+ */
+export const createVat = (serial = randomInt(10_000_000, 100_000_000)) =>
+  [...'0123456789']
+    .map((checkDigit) => `${String(serial).padStart(8, '0')}${checkDigit}`)
+    .find((vat) => getVatErrorCode(vat) === null);
 
 /**
  * @param {string} text The output of a command, or the text of an email.
@@ -33,19 +36,25 @@ export const createVat = () => {
  */
 export const extractOneTimeCode = (text) => /: ([A-Z\d]{4}-[A-Z\d]{4}-[A-Z\d]{4})$/m.exec(text)[1];
 
-/**
- * @param {{width?: number, height?: number}} [size]
- * @returns {import('sharp').Sharp} Random pixels, so each image has its own checksum.
- */
-export const createNoiseImage = ({ width = 64, height = 48 } = {}) =>
-  sharp(randomBytes(width * height * 3), { raw: { width, height, channels: 3 } });
+/** @typedef {{width?: number, height?: number, seed?: string}} NoiseOptions */
 
 /**
- * @param {{width?: number, height?: number}} [size]
+ * @param {NoiseOptions} [options] Without a `seed`, each image has its own checksum.
+ * @returns {import('sharp').Sharp}
+ */
+export const createNoiseImage = ({ width = 64, height = 48, seed = randomUUID() } = {}) => {
+  const pixels = createHash('shake256', { outputLength: width * height * 3 })
+    .update(seed)
+    .digest();
+  return sharp(pixels, { raw: { width, height, channels: 3 } });
+};
+
+/**
+ * @param {NoiseOptions} [options]
  * @returns {Promise<{bytes: Buffer, checksum: string}>} A JPEG that shows no display.
  */
-export const createPhoto = async (size) => {
-  const bytes = await createNoiseImage(size).jpeg().toBuffer();
+export const createPhoto = async (options) => {
+  const bytes = await createNoiseImage(options).jpeg().toBuffer();
   return { bytes, checksum: hash('sha256', bytes) };
 };
 

@@ -36,6 +36,10 @@ class Harness {
     if (this.mediaDirectory) await rm(this.mediaDirectory, { recursive: true });
   }
 
+  /**
+   * @param {Record<string, string>} [environment]
+   * @returns {Promise<import('./processes.js').ServerProcess>} Another process on the same data.
+   */
   async addServer(environment) {
     const server = await startServer({ ...this.environment, ...environment });
     this.servers.push(server);
@@ -51,6 +55,11 @@ class Harness {
     this.server = await this.addServer(environment);
   }
 
+  /**
+   * @param {string} scriptName
+   * @param {string[]} [flags]
+   * @returns {Promise<string>} Its output. Rejects unless the exit status is 0.
+   */
   async runScript(scriptName, flags = []) {
     const { exitCode, output } = await runScript(scriptName, flags, {
       DATABASE_URL: this.database.url,
@@ -72,10 +81,15 @@ class Harness {
         started_on = started_on - interval '2 minutes'`);
   }
 
+  /**
+   * @param {string} address
+   * @returns {import('./smtpServer.js').Mailbox}
+   */
   getMailbox(address) {
     return this.smtp.getMailbox(address);
   }
 
+  /** @returns {ApiClient} A new phone that has not signed in. */
   createClient() {
     return new ApiClient(() => this.server.url);
   }

@@ -35,59 +35,63 @@ const NOT_FOUND = '404 not_found';
 /**
  * @typedef {object} Route
  * @property {string[] | null} roles Null for a public route.
- * @property {string} [success] The outcome for a permitted caller, `200` by default.
- * @property {string} [foreign] The outcome for another company's admin, if it is not a success.
- * @property {(records: object, client: object) => RouteRequest | Promise<RouteRequest>} build
+ * @property {string} [successOutcome] For a permitted caller, `200` by default.
+ * @property {string} [otherCompanyOutcome] For another company's admin, if it is not a success.
+ * @property {(records: object, client: object) => RouteRequest | Promise<RouteRequest>} buildRequest
  */
 
 const defineReceiptChange = (buildBody) => ({
   roles: WEIGHING_ROLES,
-  foreign: NOT_FOUND,
-  build: (records) => ({ id: records.receipt.id, body: buildBody(records) }),
+  otherCompanyOutcome: NOT_FOUND,
+  buildRequest: (records) => ({ id: records.receipt.id, body: buildBody(records) }),
 });
 
 const IMPORT_ROUTE = {
   roles: ADMIN_ROLES,
-  build: () => ({ file: ['file', createProducerCsv(1)] }),
+  buildRequest: () => ({ file: ['file', createProducerCsv(1)] }),
 };
 
 /** @type {Record<string, Route>} A valid request for every route, and who may send it. */
 export const ROUTES = {
-  'GET /health': { roles: null, build: () => ({}) },
+  'GET /health': { roles: null, buildRequest: () => ({}) },
   'POST /auth/login': {
     roles: null,
-    build: ({ company: { admin } }) => ({
+    buildRequest: ({ company: { admin } }) => ({
       body: { email: admin.email, password: admin.password, ...admin.device },
     }),
   },
   'POST /auth/activate': {
     roles: null,
-    build: async ({ company }, { device }) => {
+    buildRequest: async ({ company }, { device }) => {
       const { email, code } = await company.inviteUser();
       return { body: { email, code, newPassword: createPassword(), ...device } };
     },
   },
   'POST /auth/password': {
     roles: ALL_ROLES,
-    success: '204',
-    build: (_, { password }) => ({ body: { currentPassword: password, newPassword: password } }),
+    successOutcome: '204',
+    buildRequest: (_, { password }) => ({
+      body: { currentPassword: password, newPassword: password },
+    }),
   },
-  'POST /auth/logout': { roles: ALL_ROLES, success: '204', build: () => ({}) },
-  'GET /sync': { roles: ALL_ROLES, build: () => ({}) },
+  'POST /auth/logout': { roles: ALL_ROLES, successOutcome: '204', buildRequest: () => ({}) },
+  'GET /sync': { roles: ALL_ROLES, buildRequest: () => ({}) },
   'POST /producers': {
     roles: WEIGHING_ROLES,
-    foreign: NOT_FOUND,
-    build: ({ producer }) => ({ body: { operation: 'update', id: producer.id, fields: producer } }),
+    otherCompanyOutcome: NOT_FOUND,
+    buildRequest: ({ producer }) => ({
+      body: { operation: 'update', id: producer.id, fields: producer },
+    }),
   },
   'POST /receipts': {
     roles: WEIGHING_ROLES,
-    foreign: NOT_FOUND,
-    build: ({ receipt }) => ({ body: { ...receipt, id: randomUUID() } }),
+    otherCompanyOutcome: NOT_FOUND,
+    buildRequest: ({ receipt }) => ({ body: { ...receipt, id: randomUUID() } }),
   },
   'POST /corrections': {
     roles: WEIGHING_ROLES,
-    foreign: NOT_FOUND,
-    build: ({ receipt }) => ({ body: buildCorrectionInput(receipt) }),
+    otherCompanyOutcome: NOT_FOUND,
+    buildRequest: ({ receipt }) => ({ body: buildCorrectionInput(receipt) }),
   },
   'POST /receipts/{id}/resend': defineReceiptChange(() => ({ id: randomUUID() })),
   'POST /receipts/{id}/review': defineReceiptChange(({ receipt }) => ({
@@ -102,55 +106,58 @@ export const ROUTES = {
   })),
   'GET /receipts/{id}/pdf': {
     roles: ALL_ROLES,
-    foreign: NOT_FOUND,
-    build: ({ receipt }) => ({ id: receipt.id }),
+    otherCompanyOutcome: NOT_FOUND,
+    buildRequest: ({ receipt }) => ({ id: receipt.id }),
   },
   'POST /weighings/{id}/photo': {
     roles: WEIGHING_ROLES,
-    build: ({ receipt, photo }) => ({ id: receipt.weighings[0].id, file: ['photo', photo.bytes] }),
+    buildRequest: ({ receipt, photo }) => ({
+      id: receipt.weighings[0].id,
+      file: ['photo', photo.bytes],
+    }),
   },
   'POST /weighings/{id}/read': {
     roles: WEIGHING_ROLES,
-    foreign: NOT_FOUND,
-    build: ({ receipt, storedPhoto: { checksum } }) => ({
+    otherCompanyOutcome: NOT_FOUND,
+    buildRequest: ({ receipt, storedPhoto: { checksum } }) => ({
       id: receipt.weighings[0].id,
       body: { checksum },
     }),
   },
   'GET /photos/{checksum}': {
     roles: ALL_ROLES,
-    foreign: NOT_FOUND,
-    build: ({ storedPhoto }) => ({ id: storedPhoto.checksum }),
+    otherCompanyOutcome: NOT_FOUND,
+    buildRequest: ({ storedPhoto }) => ({ id: storedPhoto.checksum }),
   },
   'PUT /admin/company': {
     roles: ADMIN_ROLES,
-    build: ({ company }) => ({ body: buildCompany({ id: company.id }) }),
+    buildRequest: ({ company }) => ({ body: buildCompany({ id: company.id }) }),
   },
   'POST /admin/company/setup-steps': {
     roles: ADMIN_ROLES,
-    build: () => ({ body: { steps: ['crate_weights'] } }),
+    buildRequest: () => ({ body: { steps: ['crate_weights'] } }),
   },
   'PUT /admin/products/{id}': {
     roles: ADMIN_ROLES,
-    foreign: '409 id_conflict',
-    build: ({ company: { products } }) => ({ id: products[0].id, body: products[0] }),
+    otherCompanyOutcome: '409 id_conflict',
+    buildRequest: ({ company: { products } }) => ({ id: products[0].id, body: products[0] }),
   },
-  'GET /admin/operators': { roles: ADMIN_ROLES, build: () => ({}) },
+  'GET /admin/operators': { roles: ADMIN_ROLES, buildRequest: () => ({}) },
   'POST /admin/operators': {
     roles: ADMIN_ROLES,
-    foreign: '409 email_taken',
-    build: ({ invitee }) => ({ body: invitee }),
+    otherCompanyOutcome: '409 email_taken',
+    buildRequest: ({ invitee }) => ({ body: invitee }),
   },
   'PATCH /admin/operators/{uid}': {
     roles: ADMIN_ROLES,
-    foreign: NOT_FOUND,
-    build: ({ invitee }) => ({ id: invitee.uid, body: { active: false } }),
+    otherCompanyOutcome: NOT_FOUND,
+    buildRequest: ({ invitee }) => ({ id: invitee.uid, body: { active: false } }),
   },
   'DELETE /admin/notices/{id}': {
     roles: ADMIN_ROLES,
-    success: '204',
-    foreign: NOT_FOUND,
-    build: ({ notice }) => ({ id: notice.id }),
+    successOutcome: '204',
+    otherCompanyOutcome: NOT_FOUND,
+    buildRequest: ({ notice }) => ({ id: notice.id }),
   },
   'POST /admin/producer-imports/preview': IMPORT_ROUTE,
   'POST /admin/producer-imports': IMPORT_ROUTE,
@@ -171,7 +178,7 @@ export const createRouteRecords = async (company) => {
     producerId: producer.id,
     weighings: [{ photoChecksum: photo.checksum }],
   });
-  await admin.submit('/receipts', receipt);
+  await admin.postForReceipt('/receipts', receipt);
 
   const { user: invitee } = await company.inviteUser();
   const disabledAdmin = await company.addUser({ role: 'admin' });

@@ -3,6 +3,11 @@ import { buildReceiptInput, createEmailAddress, extractOneTimeCode } from './fix
 
 /** A company with a signed-in admin and the default products. */
 export class TestCompany {
+  /**
+   * @param {ReturnType<typeof import('./harness.js').setUpHarness>} harness
+   * @param {import('./apiClient.js').ApiClient} admin
+   * @param {import('@kantari/core').Product[]} products
+   */
   constructor(harness, admin, products) {
     this.harness = harness;
     this.id = admin.user.companyId;
@@ -45,7 +50,11 @@ export class TestCompany {
     });
   }
 
+  /**
+   * @param {object} [overrides] As for `buildReceiptInput`.
+   * @returns {Promise<import('@kantari/core').Receipt>}
+   */
   async issueReceipt(overrides) {
-    return this.admin.submit('/receipts', await this.buildReceiptInput(overrides));
+    return this.admin.postForReceipt('/receipts', await this.buildReceiptInput(overrides));
   }
 }
