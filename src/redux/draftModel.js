@@ -10,7 +10,7 @@ import { v4 as uuidv4 } from 'uuid';
  * @property {string | null} productId
  * @property {string | null} sizeId
  * @property {number | null} crateWeightKg
- * @property {number} containerTareKg
+ * @property {number | null} containerTareKg Null or 0 without a pallet.
  * @property {'producer' | 'buyer' | 'third'} transporter
  * @property {string | null} transportPlate
  * @property {number | null} expectedKg
@@ -126,7 +126,7 @@ export const toDraftWeighing = (
  */
 export const getTareWeights = (draft, weighing) => ({
   crateWeightKg: weighing.crateWeightKg ?? draft.crateWeightKg,
-  containerTareKg: weighing.containerTareKg ?? draft.containerTareKg,
+  containerTareKg: weighing.containerTareKg ?? draft.containerTareKg ?? 0,
 });
 
 // In a tie, the first bin's value wins.

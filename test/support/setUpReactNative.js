@@ -1,5 +1,5 @@
 import 'react-native-gesture-handler/jestSetup';
-import { Modal } from 'react-native';
+import { Dimensions, Modal } from 'react-native';
 
 jest.mock('react-native-reanimated', () => jest.requireActual('react-native-reanimated/mock'));
 jest.mock(
@@ -12,6 +12,10 @@ Modal.prototype.componentDidUpdate = function notifyDismissal(previousProps) {
   const { visible, onDismiss } = this.props;
   if (previousProps.visible && !visible) onDismiss?.();
 };
+
+// The preset reports twice the usual text size, which selects the large-text layouts.
+const windowMetrics = { width: 390, height: 844, scale: 3, fontScale: 1 };
+Dimensions.set({ window: windowMetrics, screen: windowMetrics });
 
 // React captures a stack for every element, and Jest's limit of 100 frames dominates render time.
 Error.stackTraceLimit = 10;

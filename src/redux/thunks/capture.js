@@ -57,14 +57,13 @@ const attachPhoto =
   async (dispatch, getState, { files }) => {
     try {
       const temporaryUri = await getTemporaryUri();
-      if (temporaryUri === null) return false;
+      if (temporaryUri === null) return;
       const photoChecksum = await files.computeChecksum(temporaryUri);
       await files.moveFile(temporaryUri, getPhotoPath(getState().session.scopeId, photoChecksum));
       await dispatch(
         commitDraftAction(photoAttached({ draftId, photoChecksum, newWeighingId: uuidv4() })),
       );
       dispatch(readEntryPhoto(draftId));
-      return true;
     } finally {
       await dispatch(updateDraft(draftId, { isCapturing: false }));
     }
@@ -74,7 +73,7 @@ const attachPhoto =
  * Photographs the scale for the open entry, or else for a new bin. The reading follows in the
  * background.
  * @param {string} draftId
- * @returns {Thunk<boolean>} False when the operator cancelled.
+ * @returns {Thunk}
  */
 export const takePhoto =
   (draftId) =>

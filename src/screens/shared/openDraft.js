@@ -18,11 +18,7 @@ export const replaceScreensAboveTabs = (navigation, routes) => {
  * @param {import('@react-navigation/native').NavigationProp<object>} navigation
  * @param {import('../../redux/draftModel').Draft} draft
  */
-export const openDraft = (navigation, { id, step, entry }) => {
-  const weighingNames = entry ? ['Weighing', 'BinEntry'] : ['Weighing'];
-  const names = step === 'weighing' ? weighingNames : ['NewReceipt'];
-  replaceScreensAboveTabs(
-    navigation,
-    names.map((name) => ({ name, params: { draftId: id } })),
-  );
+export const openDraft = (navigation, { id, step }) => {
+  const name = step === 'weighing' ? 'Weighing' : 'NewReceipt';
+  replaceScreensAboveTabs(navigation, [{ name, params: { draftId: id } }]);
 };

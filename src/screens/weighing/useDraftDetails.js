@@ -4,8 +4,8 @@ import { useSelector } from 'react-redux';
 import { selectDraftDetails } from '../../redux/selectors/drafts';
 
 /**
- * Selects a draft. A screen stays mounted while the write that ends its subject is pending and
- * during its closing transition, so the last usable details are kept.
+ * Selects a draft. A screen stays mounted while the write that removes its draft or entry is
+ * pending and during its closing transition, so the last usable details are kept.
  * @param {string | undefined} draftId
  * @param {(draft: import('../../redux/draftModel').Draft) => boolean} [isUsable]
  * @returns {import('../../redux/selectors/drafts').DraftDetails | null}

@@ -76,6 +76,8 @@ export default {
   decimalKey: 'Decimal point',
   backspaceKey: 'Delete last digit',
   removeBin: 'Remove bin',
+  removeBinTitle: 'Remove bin %{number} from the receipt?',
+  remove: 'Remove',
   discardBinTitle: 'Discard this bin?',
   discardBinMessage: 'It is not confirmed, so it will not be on the receipt.',
   discardEditMessage: 'The bin keeps its confirmed weight and photo.',
@@ -106,6 +108,9 @@ export default {
   invalidBin: 'Bin %{number} weighs no more than its tare. Go back and correct it.',
   outlierBin:
     'Bin %{number}, %{weight}, is at least 5 times any other bin. Check its decimal point.',
+  conflictingBin: 'Bin %{number} was typed as %{weight}, but its photo reads differently.',
+  sizeRemoved: 'The chosen size is no longer in the catalogue.',
+  chooseSize: 'Choose a size',
   issueNote: 'Once issued, a receipt changes only by correction.',
   issueReceipt: 'Issue receipt',
   dateWarningTitle: 'Check the phone’s date',

@@ -22,6 +22,7 @@ const editFirstBin = async (grossText) => {
 const removeFirstBin = async () => {
   await pressControl(/Bin 1/);
   await pressControl('Remove bin');
+  await pressControl('Remove');
 };
 
 const issueAndListGrossWeights = async ({ api }) => {

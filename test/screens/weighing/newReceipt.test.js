@@ -152,6 +152,18 @@ describe('transport step', () => {
     expect(api.listReceipts()).toMatchObject([{ transporter: 'buyer', transportPlate: null }]);
   });
 
+  it('keeps a typed plate when the transporter changes', async () => {
+    await renderAppWithReturningProducer();
+    await openProductStep();
+    await pressControl('Next');
+    await fillField('Plate', 'ABC 999');
+
+    selectOption('Transported by', 'Buyer');
+    await advanceTimers();
+
+    expect(screen.getByLabelText('Plate')).toHaveDisplayValue('ABC 999');
+  });
+
   it.each(['93,5', '93.5'])('accepts %s as 93.5 expected kg', async (expectedKg) => {
     await renderDraft([], { expectedKg });
 

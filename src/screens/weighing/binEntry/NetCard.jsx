@@ -1,30 +1,32 @@
-import { formatDecimalInput, weighingValuesSchema } from '@kantari/core';
 import { useState } from 'react';
 import { Pressable, View } from 'react-native';
 
 import { AppText, BottomSheet, Button, Icon } from '../../../components';
 import { useFormat, useTranslation } from '../../../translations';
+import FormError from '../../shared/formError';
 import FormTextField from '../../shared/formTextField';
+import { useFormSubmit } from '../../shared/hooks/useFormSubmit';
 import { useSchemaForm } from '../../shared/hooks/useSchemaForm';
+import { CONTAINER_TARE_SCHEMAS, formatContainerTareInput } from '../containerTareInput';
 
 /**
  * Shows tare and net. Pressing it changes the pallet or bin weight of this bin alone.
- * @param {{values: import('./entryValues').EntryValues, onSave: (changes: {containerTareKg: number}) => Promise<void>}} props
+ * @param {{values: import('./entryValues').EntryValues, onSave: (containerTareKg: number) => Promise<void>}} props
  * @returns {import('react').ReactNode}
  */
 const NetCard = ({ values: { containerTareKg, tareKg, netKg, error }, onSave }) => {
   const { t, language } = useTranslation();
   const { formatKg } = useFormat();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
-  const form = useSchemaForm(weighingValuesSchema.shape, { containerTareKg: '' });
+  const form = useSchemaForm(CONTAINER_TARE_SCHEMAS, { containerTareKg: '' });
 
   const openSheet = () => {
-    form.reset({ containerTareKg: formatDecimalInput(containerTareKg, language) });
+    form.reset({ containerTareKg: formatContainerTareInput(containerTareKg, language) });
     setIsSheetOpen(true);
   };
 
-  const submitForm = form.handleSubmit(async (changes) => {
-    await onSave(changes);
+  const { submit: submitForm } = useFormSubmit(form, async (values) => {
+    await onSave(values.containerTareKg ?? 0);
     setIsSheetOpen(false);
   });
 
@@ -70,9 +72,10 @@ const NetCard = ({ values: { containerTareKg, tareKg, netKg, error }, onSave }) 
           hint={t('weighing.containerTareHint')}
           suffix={t('common.kg')}
           keyboardType="decimal-pad"
-          selectTextOnFocus
+          placeholder="0"
           onSubmitEditing={submitForm}
         />
+        <FormError control={form.control} />
       </BottomSheet>
     </>
   );

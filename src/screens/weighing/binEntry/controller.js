@@ -1,4 +1,3 @@
-import { CONFIDENCE_THRESHOLD } from '@kantari/core';
 import { useEffect, useState } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 
@@ -14,8 +13,7 @@ import {
 } from '../../../redux/thunks/weighings';
 import { useErrorToast } from '../../shared/hooks/useErrorToast';
 import { useDraftDetails } from '../useDraftDetails';
-import { getEntryValues } from './entryValues';
-import { applyKey, BACKSPACE_KEY } from './keypadInput';
+import { useKeypad } from './useKeypad';
 
 const hasEntry = (draft) => draft.entry !== null;
 
@@ -24,42 +22,6 @@ const hasEntryChanges = (draft, confirmedWeighing) => {
     ? toEntry(confirmedWeighing)
     : createEntry(draft, draft.entry.id);
   return Object.keys(initialEntry).some((name) => draft.entry[name] !== initialEntry[name]);
-};
-
-// After a confident reading, the first bin's crate count is all that is left to type.
-const getDefaultFieldName = (entry, { isTyped, cratesText }) =>
-  !isTyped &&
-  cratesText === '' &&
-  entry.readKg !== null &&
-  entry.readConfidence >= CONFIDENCE_THRESHOLD
-    ? 'cratesText'
-    : 'grossText';
-
-// The texts are local state, so that a key press never waits for the previous write.
-const useKeypad = (draft, saveEntry) => {
-  const { entry } = draft;
-  const [texts, setTexts] = useState({ grossText: entry.grossText, cratesText: entry.cratesText });
-  const [cursor, setCursor] = useState({ fieldName: null, isAppending: false });
-  const values = getEntryValues(draft, texts);
-  const activeFieldName = cursor.fieldName ?? getDefaultFieldName(entry, values);
-
-  const setText = (fieldName, text) => {
-    setTexts({ ...texts, [fieldName]: text });
-    saveEntry({ [fieldName]: text });
-  };
-
-  return {
-    values,
-    activeFieldName,
-    activateField: (fieldName) => setCursor({ fieldName, isAppending: false }),
-    pressKey: (key) => {
-      // As on a calculator, the first digit replaces what the field shows.
-      const text = cursor.isAppending || key === BACKSPACE_KEY ? values[activeFieldName] : '';
-      setText(activeFieldName, applyKey(activeFieldName, text, key));
-      setCursor({ fieldName: activeFieldName, isAppending: true });
-    },
-    addCrates: (count) => setText('cratesText', String(Math.max(0, values.crates + count))),
-  };
 };
 
 /**
@@ -93,6 +55,11 @@ export const useBinEntry = ({ navigation, route }) => {
     else await closeAfter(confirmEntry(draftId, { grossKg, crates }));
   };
 
+  const saveContainerTare = (kg) => {
+    const isDraftWeight = kg === (draft.containerTareKg ?? 0);
+    return dispatch(updateEntry(draftId, { containerTareKg: isDraftWeight ? null : kg }));
+  };
+
   const index = draft.weighings.findIndex(({ id }) => id === draft.entry.id);
   return {
     ...keypad,
@@ -103,7 +70,7 @@ export const useBinEntry = ({ navigation, route }) => {
     readStatus: useSelector((state) => selectReadStatus(state, draft.entry)),
     shownError: hasTriedToConfirm ? keypad.values.error : null,
     confirmBin,
-    saveEntry,
+    saveContainerTare,
     retakePhoto: withErrorToast(() => dispatch(takePhoto(draftId))),
     discardChanges: () => closeAfter(discardEntry(draftId)),
     removeBin: () => closeAfter(removeWeighing(draftId, draft.entry.id)),

@@ -8,7 +8,7 @@ const STATUSES = {
   pending: { messageKey: 'weighing.typeWeight', icon: 'cloud-off-outline', color: 'textSecondary' },
   failed: { messageKey: 'weighing.readFailed', icon: 'eye-off-outline', color: 'textSecondary' },
   read: { messageKey: 'weighing.readFromPhoto', icon: 'check-circle-outline', color: 'success' },
-  doubtful: { messageKey: 'weighing.checkReading', icon: 'eye-outline', color: 'warning' },
+  lowConfidence: { messageKey: 'weighing.checkReading', icon: 'eye-outline', color: 'warning' },
   different: { messageKey: 'weighing.readingDiffers', icon: 'pencil-outline', color: 'warning' },
   outlier: { messageKey: 'weighing.checkOutlier', icon: 'alert-outline', color: 'warning' },
 };
@@ -29,6 +29,6 @@ export const getEntryStatus = ({ entry, values, readStatus, shownError }) => {
   if (readStatus !== 'read') return STATUSES[readStatus];
   if (values.grossKg !== entry.readKg) return STATUSES.different;
   return !values.isTyped && entry.readConfidence < CONFIDENCE_THRESHOLD
-    ? STATUSES.doubtful
+    ? STATUSES.lowConfidence
     : STATUSES.read;
 };

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { useDispatch } from 'react-redux';
 
 import { deleteDraft, startDraft, updateDraft } from '../../../redux/thunks/drafts';
@@ -19,13 +19,21 @@ export const useNewReceipt = ({ navigation, route }) => {
   const details = useDraftDetails(draftId);
   const [step, setStep] = useState(details?.draft.step ?? 'producer');
 
-  const selectProducer = withErrorToast(async (producerId) => {
+  const openProducerDraft = withErrorToast(async (producerId) => {
     if (producerId !== details?.producer.id) {
       setDraftId((await dispatch(startDraft(producerId))).id);
       if (draftId) await dispatch(deleteDraft(draftId));
     }
     setStep('product');
   });
+
+  // A tap on a second row before the first draft is stored would leave that draft behind.
+  const selectionRef = useRef(null);
+  const handleProducerSelect = async (producerId) => {
+    selectionRef.current ??= openProducerDraft(producerId);
+    await selectionRef.current;
+    selectionRef.current = null;
+  };
 
   const submitProduct = withErrorToast(async (values) => {
     await dispatch(updateDraft(draftId, { ...values, step: 'transport' }));
@@ -42,13 +50,21 @@ export const useNewReceipt = ({ navigation, route }) => {
       setStep(STEPS[STEPS.indexOf(step) - 1]);
       return;
     }
+    navigation.popToTop();
     // The operator has backed out of every step, and the draft has no bins.
     if (draftId) await dispatch(deleteDraft(draftId));
-    navigation.popToTop();
   });
   useBackInterceptor(goBack);
 
   const saveChanges = withErrorToast((changes) => dispatch(updateDraft(draftId, changes)));
 
-  return { step, details, selectProducer, submitProduct, submitTransport, saveChanges, goBack };
+  return {
+    step,
+    details,
+    handleProducerSelect,
+    submitProduct,
+    submitTransport,
+    saveChanges,
+    goBack,
+  };
 };

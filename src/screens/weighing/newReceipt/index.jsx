@@ -12,8 +12,15 @@ import { STEPS, useNewReceipt } from './controller';
  */
 const NewReceiptScreen = (props) => {
   const { t } = useTranslation();
-  const { step, details, selectProducer, submitProduct, submitTransport, saveChanges, goBack } =
-    useNewReceipt(props);
+  const {
+    step,
+    details,
+    handleProducerSelect,
+    submitProduct,
+    submitTransport,
+    saveChanges,
+    goBack,
+  } = useNewReceipt(props);
 
   const stepNames = [t('common.producer'), t('common.product'), t('weighing.transport')];
   const headerProps = {
@@ -22,7 +29,7 @@ const NewReceiptScreen = (props) => {
     children: <StepIndicator steps={stepNames} currentIndex={STEPS.indexOf(step)} />,
   };
   if (step === 'producer')
-    return <ProducerStep headerProps={headerProps} onSelect={selectProducer} />;
+    return <ProducerStep headerProps={headerProps} onSelect={handleProducerSelect} />;
 
   const stepProps = { details, headerProps, onValidChange: saveChanges };
   return step === 'product' ? (

@@ -17,6 +17,7 @@ import { useFormat, useTranslation } from '../../../translations';
 import { useAdapters } from '../../../utils/adaptersContext';
 import { useDraftDetails } from '../useDraftDetails';
 import { useIssuing } from './controller';
+import DraftWarnings from './DraftWarnings';
 import ToleranceCard from './ToleranceCard';
 
 const joinParts = (...parts) => parts.filter(Boolean).join(' · ');
@@ -46,7 +47,7 @@ const listSummaryRows = (t, formatKg, { draft, producer, product, size, totals, 
   ...listTareRows(t, formatKg, { totals, weighings }),
 ];
 
-const Fact = ({ icon, label, value }) => (
+const LabeledValue = ({ icon, label, value }) => (
   <View accessible className="flex-row gap-3">
     <View className="pt-2">
       <Icon name={icon} color="textSecondary" />
@@ -61,7 +62,7 @@ const Fact = ({ icon, label, value }) => (
 );
 
 /**
- * The last look at a draft before it is issued. Param: `draftId`.
+ * Shows a draft's totals and warnings, and issues it. Param: `draftId`.
  * @param {import('@react-navigation/stack').StackScreenProps<object>} props
  * @returns {import('react').ReactNode}
  */
@@ -72,8 +73,6 @@ const ReviewScreen = ({ navigation, route }) => {
   const details = useDraftDetails(route.params.draftId);
   const { draft, producer, weighings } = details;
   const { isAskingAboutDate, issueDraft, closeDateWarning } = useIssuing(navigation, draft.id);
-  const invalidWeighing = weighings.find(({ errorCode }) => errorCode);
-  const outlier = weighings.find(({ isOutlier }) => isOutlier);
 
   // "Issue receipt" appears where "Finish" was.
   const footer = (
@@ -81,7 +80,7 @@ const ReviewScreen = ({ navigation, route }) => {
       <BottomBar note={t('weighing.issueNote')}>
         <Button
           label={t('weighing.issueReceipt')}
-          disabled={Boolean(invalidWeighing)}
+          disabled={weighings.some(({ errorCode }) => errorCode)}
           onPress={issueDraft}
         />
       </BottomBar>
@@ -93,27 +92,25 @@ const ReviewScreen = ({ navigation, route }) => {
       header={<ScreenHeader title={t('weighing.review')} onBack={navigation.goBack} />}
       footer={footer}
     >
-      {invalidWeighing && (
-        <Notice tone="danger" message={t('weighing.invalidBin', { number: invalidWeighing.seq })} />
-      )}
-      {outlier && (
-        <Notice
-          tone="warning"
-          message={t('weighing.outlierBin', {
-            number: outlier.seq,
-            weight: formatKg(outlier.grossKg),
-          })}
-        />
-      )}
+      <DraftWarnings
+        details={details}
+        onChooseSize={() =>
+          navigation.navigate('EditDraft', { draftId: draft.id, step: 'product' })
+        }
+      />
       <ToleranceCard details={details} />
       <KeyValueCard rows={listSummaryRows(t, formatKg, details)} />
-      <Fact
+      <LabeledValue
         icon="file-document-outline"
         label={t('weighing.documentType')}
         value={t(`common.documentTypes.${details.docType}`)}
       />
       {producer.email ? (
-        <Fact icon="email-outline" label={t('weighing.pdfRecipient')} value={producer.email} />
+        <LabeledValue
+          icon="email-outline"
+          label={t('weighing.pdfRecipient')}
+          value={producer.email}
+        />
       ) : (
         <Notice
           icon="email-off-outline"
@@ -123,7 +120,7 @@ const ReviewScreen = ({ navigation, route }) => {
         />
       )}
       {draft.note !== null && (
-        <Fact icon="note-text-outline" label={t('weighing.note')} value={draft.note} />
+        <LabeledValue icon="note-text-outline" label={t('weighing.note')} value={draft.note} />
       )}
       <ConfirmSheet
         danger

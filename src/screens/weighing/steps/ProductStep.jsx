@@ -1,4 +1,4 @@
-import { formatDecimalInput, receiptInputSchema, weighingValuesSchema } from '@kantari/core';
+import { crateWeightKgSchema, formatDecimalInput, idSchema } from '@kantari/core';
 import { useWatch } from 'react-hook-form';
 import { useSelector } from 'react-redux';
 
@@ -8,9 +8,15 @@ import { useTranslation } from '../../../translations';
 import FormSelectField from '../../shared/formSelectField';
 import FormTextField from '../../shared/formTextField';
 import { useSchemaForm } from '../../shared/hooks/useSchemaForm';
+import { CONTAINER_TARE_SCHEMAS, formatContainerTareInput } from '../containerTareInput';
 import StepForm from './StepForm';
 
-const SCHEMAS = { ...receiptInputSchema.shape, ...weighingValuesSchema.shape };
+const SCHEMAS = {
+  productId: idSchema,
+  sizeId: idSchema,
+  crateWeightKg: crateWeightKgSchema,
+  ...CONTAINER_TARE_SCHEMAS,
+};
 const AS_USER_INPUT = { shouldDirty: true, shouldValidate: true };
 
 /**
@@ -26,9 +32,9 @@ const ProductStep = ({ details, ...stepProps }) => {
   );
   const form = useSchemaForm(SCHEMAS, {
     productId: draft.productId,
-    sizeId: draft.sizeId,
+    sizeId: details.size?.id ?? null,
     crateWeightKg: formatDecimalInput(draft.crateWeightKg, language),
-    containerTareKg: formatDecimalInput(draft.containerTareKg, language),
+    containerTareKg: formatContainerTareInput(draft.containerTareKg, language),
   });
   const { control, setValue } = form;
   const getSizes = (productId) => products.find(({ id }) => id === productId)?.sizes ?? [];
@@ -43,7 +49,6 @@ const ProductStep = ({ details, ...stepProps }) => {
     control,
     suffix: t('common.kg'),
     keyboardType: 'decimal-pad',
-    selectTextOnFocus: true,
   };
 
   return (
@@ -68,6 +73,7 @@ const ProductStep = ({ details, ...stepProps }) => {
         <FormTextField name="crateWeightKg" label={t('weighing.crateWeight')} {...weightProps} />
         <FormTextField
           name="containerTareKg"
+          placeholder="0"
           label={t('weighing.containerTare')}
           {...weightProps}
         />

@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import {
   BottomBar,
   Button,
+  DoubleTapGuard,
   FormScreen,
   Notice,
   ScreenHeader,
@@ -51,21 +52,24 @@ const StepForm = ({
   });
   useEffect(() => form.subscribe({ formState: { values: true }, callback: handleChange }), [form]);
 
+  // "Start weighing" appears where "Next" was.
   const footer = (
-    <BottomBar row>
-      <Button
-        variant="secondary"
-        label={t('common.back')}
-        aria-label={t('weighing.previousStep')}
-        onPress={headerProps.onBack}
-        className="grow"
-      />
-      <Button
-        label={submitLabel}
-        onPress={form.handleSubmit((values) => onSubmit(values))}
-        className="shrink grow-[4]"
-      />
-    </BottomBar>
+    <DoubleTapGuard>
+      <BottomBar row>
+        <Button
+          variant="secondary"
+          label={t('common.back')}
+          aria-label={t('weighing.previousStep')}
+          onPress={headerProps.onBack}
+          className="grow"
+        />
+        <Button
+          label={submitLabel}
+          onPress={form.handleSubmit((values) => onSubmit(values))}
+          className="shrink grow-[4]"
+        />
+      </BottomBar>
+    </DoubleTapGuard>
   );
 
   return (

@@ -1,4 +1,5 @@
 import { formatDecimalInput, receiptInputSchema, TRANSPORTERS } from '@kantari/core';
+import { useRef } from 'react';
 
 import { FieldRow } from '../../../components';
 import { useTranslation } from '../../../translations';
@@ -23,10 +24,19 @@ const TransportStep = ({ details, ...stepProps }) => {
   });
   const { control } = form;
 
+  const isPlateTypedRef = useRef(
+    draft.step === 'weighing' && draft.transportPlate !== producer.plate,
+  );
+
   // A prefilled plate belongs to the previous transporter's vehicle; a typed one stays.
   const replacePrefilledPlate = (transporter) => {
-    if (form.getFieldState('transportPlate').isTouched) return;
+    if (isPlateTypedRef.current) return;
     form.setValue('transportPlate', transporter === 'producer' ? (producer.plate ?? '') : '');
+  };
+
+  const changePlate = (text) => {
+    isPlateTypedRef.current = true;
+    form.setValue('transportPlate', text, { shouldDirty: true, shouldValidate: true });
   };
 
   return (
@@ -44,6 +54,7 @@ const TransportStep = ({ details, ...stepProps }) => {
           name="transportPlate"
           label={t('weighing.plate')}
           hint={t('common.optional')}
+          onChangeText={changePlate}
           autoCapitalize="characters"
           autoCorrect={false}
         />

@@ -19,8 +19,8 @@ const ICONS_BY_STEP = {
 const DraftMenu = ({ details: { weighings, totals }, actions }) => {
   const { t } = useTranslation();
   const { formatKg } = useFormat();
-  const [openSheet, setOpenSheet] = useState(null);
-  const closeSheet = () => setOpenSheet(null);
+  const [visibleSheetName, setVisibleSheetName] = useState(null);
+  const closeSheet = () => setVisibleSheetName(null);
 
   const menuActions = [
     {
@@ -43,7 +43,7 @@ const DraftMenu = ({ details: { weighings, totals }, actions }) => {
       label: t('weighing.deleteDraft'),
       icon: 'trash-can-outline',
       danger: true,
-      onPress: () => setOpenSheet('delete'),
+      onPress: () => setVisibleSheetName('delete'),
     },
   ];
 
@@ -57,17 +57,17 @@ const DraftMenu = ({ details: { weighings, totals }, actions }) => {
       <IconButton
         icon="dots-vertical"
         label={t('common.moreActions')}
-        onPress={() => setOpenSheet('menu')}
+        onPress={() => setVisibleSheetName('menu')}
       />
       <ActionSheet
-        visible={openSheet === 'menu'}
+        visible={visibleSheetName === 'menu'}
         title={t('common.statuses.draft')}
         actions={menuActions}
         onClose={closeSheet}
       />
       <ConfirmSheet
         danger
-        visible={openSheet === 'delete'}
+        visible={visibleSheetName === 'delete'}
         title={t('weighing.deleteDraftTitle')}
         message={t('weighing.deleteDraftMessage', {
           count: weighings.length,

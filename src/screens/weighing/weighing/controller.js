@@ -1,3 +1,5 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect } from 'react';
 import { useDispatch } from 'react-redux';
 
 import { takePhoto } from '../../../redux/thunks/capture';
@@ -5,6 +7,7 @@ import { deleteDraft } from '../../../redux/thunks/drafts';
 import {
   clearUndo,
   editWeighing,
+  hasStoredEntry,
   startManualEntry,
   undoChange,
 } from '../../../redux/thunks/weighings';
@@ -18,20 +21,11 @@ import { useErrorToast } from '../../shared/hooks/useErrorToast';
 export const useWeighingActions = (navigation, draftId) => {
   const dispatch = useDispatch();
   const withErrorToast = useErrorToast();
-  const openEntry = () => navigation.navigate('BinEntry', { draftId });
 
   return {
-    addBin: withErrorToast(async () => {
-      if (await dispatch(takePhoto(draftId))) openEntry();
-    }),
-    addBinWithoutPhoto: withErrorToast(async () => {
-      await dispatch(startManualEntry(draftId));
-      openEntry();
-    }),
-    editBin: withErrorToast(async (weighingId) => {
-      await dispatch(editWeighing(draftId, weighingId));
-      openEntry();
-    }),
+    addBin: withErrorToast(() => dispatch(takePhoto(draftId))),
+    addBinWithoutPhoto: withErrorToast(() => dispatch(startManualEntry(draftId))),
+    editBin: withErrorToast((weighingId) => dispatch(editWeighing(draftId, weighingId))),
     undoChange: withErrorToast(() => dispatch(undoChange(draftId))),
     clearUndo: withErrorToast(() => dispatch(clearUndo(draftId))),
     editStep: (step) => navigation.navigate('EditDraft', { draftId, step }),
@@ -42,4 +36,22 @@ export const useWeighingActions = (navigation, draftId) => {
       navigation.popToTop();
     }),
   };
+};
+
+/**
+ * Opens BinEntry whenever the draft has an entry. A press handler could not do it: Android may
+ * recreate the navigator while the camera is open.
+ * @param {import('@react-navigation/stack').StackNavigationProp<object>} navigation
+ * @param {import('../../../redux/draftModel').Draft} draft
+ */
+export const useEntryNavigation = (navigation, { id: draftId, entry }) => {
+  const dispatch = useDispatch();
+  const isEntryHidden = useIsFocused() && entry !== null;
+
+  useEffect(() => {
+    if (!isEntryHidden) return;
+    dispatch(hasStoredEntry(draftId)).then((isStored) => {
+      if (isStored && navigation.isFocused()) navigation.navigate('BinEntry', { draftId });
+    });
+  }, [dispatch, draftId, isEntryHidden, navigation]);
 };

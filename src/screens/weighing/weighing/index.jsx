@@ -1,3 +1,4 @@
+import { hasConflictingLateReading } from '@kantari/core';
 import { FlatList } from 'react-native';
 
 import {
@@ -9,19 +10,24 @@ import {
   SectionHeader,
   WeighingRow,
 } from '../../../components';
-import { useTranslation } from '../../../translations';
+import { useFormat, useTranslation } from '../../../translations';
 import { truncateName } from '../../shared/truncateName';
 import WeighingPhoto from '../../shared/weighingPhoto';
 import { useDraftDetails } from '../useDraftDetails';
-import { useWeighingActions } from './controller';
+import { useEntryNavigation, useWeighingActions } from './controller';
 import DraftMenu from './DraftMenu';
 import RunningTotal from './RunningTotal';
 import UndoBar from './UndoBar';
 
-const listChips = (t, { errorCode, isOutlier }) => {
-  if (errorCode) return [{ tone: 'danger', label: t(`validation.${errorCode}`) }];
-  return isOutlier ? [{ tone: 'warning', label: t('weighing.outlier') }] : [];
-};
+const listChips = (t, formatKg, weighing) =>
+  [
+    weighing.errorCode && { tone: 'danger', label: t(`validation.${weighing.errorCode}`) },
+    weighing.isOutlier && { tone: 'warning', label: t('weighing.outlier') },
+    hasConflictingLateReading(weighing) && {
+      tone: 'warning',
+      label: t('weighing.readingDiffers', { weight: formatKg(weighing.readKg) }),
+    },
+  ].filter(Boolean);
 
 /**
  * The bins of a draft, newest first. Param: `draftId`.
@@ -30,10 +36,12 @@ const listChips = (t, { errorCode, isOutlier }) => {
  */
 const WeighingScreen = ({ navigation, route }) => {
   const { t } = useTranslation();
+  const { formatKg } = useFormat();
   const details = useDraftDetails(route.params.draftId);
   const { draft, producer, product, totals, weighings } = details;
   const actions = useWeighingActions(navigation, draft.id);
   const hasBins = weighings.length > 0;
+  useEntryNavigation(navigation, draft);
 
   const renderBin = ({ item }) => (
     <WeighingRow
@@ -42,7 +50,7 @@ const WeighingScreen = ({ navigation, route }) => {
       tareKg={item.tareKg}
       netKg={item.netKg}
       thumbnail={<WeighingPhoto weighing={item} />}
-      chips={listChips(t, item)}
+      chips={listChips(t, formatKg, item)}
       onPress={() => actions.editBin(item.id)}
     />
   );
@@ -85,6 +93,7 @@ const WeighingScreen = ({ navigation, route }) => {
             variant="secondary"
             size="large"
             label={t('weighing.finish')}
+            disabled={draft.isCapturing}
             onPress={actions.openReview}
             className="grow"
           />
