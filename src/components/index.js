@@ -1,6 +1,7 @@
 export { default as AppText } from './basics/appText';
 export { default as Avatar } from './basics/avatar';
 export { default as Icon } from './basics/icon';
+export { default as TextScaleLimit } from './basics/textScaleLimit';
 export { default as Button } from './buttons/button';
 export { default as DoubleTapGuard } from './buttons/doubleTapGuard';
 export { default as FloatingButton } from './buttons/floatingButton';

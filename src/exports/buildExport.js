@@ -24,12 +24,14 @@ import { createXmlWriter } from './writers/xml';
  * @property {(summary: ExportSummary) => Uint8Array} createContent
  */
 
+export const XLSX_MIME_TYPE = 'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet';
+
 const BATCH_SIZE = 50;
 
 // `batchProgress` is the part of the work that is done once the last batch has been added.
 const FORMATS = {
   xlsx: {
-    mimeType: 'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet',
+    mimeType: XLSX_MIME_TYPE,
     createWriter: createXlsxWriter,
     batchProgress: 0.3,
   },

@@ -1,2 +1,2 @@
-export { buildExport, EXPORT_FORMATS } from './buildExport';
+export { buildExport, EXPORT_FORMATS, XLSX_MIME_TYPE } from './buildExport';
 export { assertRowCountIsAllowed } from './rowLimit';

@@ -22,7 +22,7 @@ export const textVariants = {
   largeTitle: { fontSize: 26, lineHeight: 34, weight: 'bold', maxScale: 1.4 },
   title: { fontSize: 22, lineHeight: 28, weight: 'bold', maxScale: 1.5 },
   heading: { fontSize: 20, lineHeight: 26, weight: 'bold', maxScale: 1.5 },
-  value: { fontSize: 17, lineHeight: 22, weight: 'bold', maxScale: 1.6, tabular: true },
+  value: { fontSize: 17, lineHeight: 22, weight: 'bold', maxScale: 1.9, tabular: true },
   largeButton: { fontSize: 18, lineHeight: 24, weight: 'bold', maxScale: 1.5 },
   button: { fontSize: 17, lineHeight: 22, weight: 'bold', maxScale: 1.6 },
   input: { fontSize: 17, lineHeight: 22, weight: 'medium', maxScale: 1.8 },

@@ -21,6 +21,10 @@ export const selectItemsByRecordId = createSelector([selectOutboxItems], (items)
 export const selectRecordItems = (state, recordId) =>
   selectItemsByRecordId(state).get(recordId) ?? NO_ITEMS;
 
+/** @type {(state: RootState, recordId: string) => OutboxItem | undefined} */
+export const selectBlockedItem = (state, recordId) =>
+  selectRecordItems(state, recordId).find(({ isBlocked }) => isBlocked);
+
 /**
  * The number of receipts and producers with unsent items.
  * @type {(state: RootState) => number}

@@ -11,7 +11,7 @@ export default {
   allProducers: 'Όλοι οι παραγωγοί',
   allProducts: 'Όλα τα προϊόντα',
   allStatuses: 'Όλες οι καταστάσεις',
-  moreProducers: 'Πληκτρολογήστε για αναζήτηση σε %{count} ακόμη.',
+  moreProducers: 'Υπάρχουν ακόμη %{count}. Πληκτρολογήστε για αναζήτηση.',
   noProducerMatches: 'Δεν βρέθηκε παραγωγός. Ελέγξτε την ορθογραφία.',
   status: 'Κατάσταση',
   corrected: 'Διορθώθηκε',

@@ -11,7 +11,7 @@ export default {
   showAll: 'Εμφάνιση όλων',
   archiveTitle: 'Αρχειοθετημένοι',
   archivedChip: 'Στο αρχείο',
-  emptyArchive: 'Το αρχείο είναι άδειο',
+  emptyArchive: 'Δεν υπάρχουν αρχειοθετημένοι παραγωγοί',
   newTitle: 'Νέος παραγωγός',
   requiredFields: 'Υποχρεωτικά στοιχεία',
   optionalFields: 'Προαιρετικά στοιχεία',
@@ -27,7 +27,7 @@ export default {
     accountingCode: 'Κωδικός λογιστηρίου',
   },
   vatStatusHint: 'Καθορίζει το παραστατικό',
-  emailHint: 'Χωρίς email, το PDF μόνο κοινοποιείται',
+  emailHint: 'Χωρίς email, το PDF δίνεται μόνο με κοινοποίηση',
   owner: {
     active: 'Υπάρχει ήδη στη λίστα σας.',
     archived: 'Βρίσκεται στο αρχείο σας.',

@@ -36,6 +36,7 @@ export default {
   entry_unconfirmed: 'One bin is not confirmed yet. Confirm or discard it first.',
   sync_incomplete: 'This phone has not finished syncing. Try again when it has a signal.',
   receipt_void: 'This receipt is void and cannot be changed.',
+  already_reissued: 'This receipt has already been reissued. Find the new one in History.',
   receipt_not_blocked: 'This receipt is being sent again. Wait a moment.',
   producer_email_missing: 'This producer has no email. Add one, or share the PDF.',
   export_too_many_rows:

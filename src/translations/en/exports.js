@@ -13,9 +13,9 @@ export default {
   nothingExported: 'There is nothing to export for these dates.',
   nothingOnPhone: 'Could not sync, and this phone has no receipts for these dates.',
   unsentReceipts: {
-    one: '%{count} receipt has not reached the server. It is exported with its provisional number.',
+    one: '%{count} receipt or its correction has not reached the server. It is exported as this phone has it, and its number may change.',
     other:
-      '%{count} receipts have not reached the server. They are exported with their provisional numbers.',
+      '%{count} receipts or their corrections have not reached the server. They are exported as this phone has them, and their numbers may change.',
   },
   submit: 'Export and share',
   syncing: 'Getting the latest receipts…',

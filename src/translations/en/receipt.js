@@ -113,6 +113,7 @@ export default {
     binTitle: 'Correct bin %{number}',
     tareHint: 'A new tare changes the net, not the gross.',
     newTotal: 'New receipt total',
+    netChange: 'Net: %{oldWeight} → %{newWeight}',
     oldTotal: 'Was %{weight}',
     consequence: 'Saving creates revision %{revision} and a corrected PDF for the producer.',
     unchanged: 'Nothing has changed. Enter the correct weight, crates or tare.',

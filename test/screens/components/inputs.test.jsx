@@ -48,6 +48,16 @@ describe('SelectField', () => {
     expect(onChange.mock.calls).toEqual([[expectedValue]]);
   });
 
+  it('keeps the rows of its open wheel after the first choice', () => {
+    render(createField(undefined));
+    fireEvent.press(screen.getByRole('combobox', { name: 'Product' }));
+
+    screen.rerender(createField('olives'));
+
+    const labels = screen.getByTestId('ios_picker').props.items.map(({ label }) => label);
+    expect(labels).toEqual(['Choose…', 'All', 'Olives', 'Kiwis']);
+  });
+
   it.each(['kiwis', 'unknown'])('reports nothing when its value is set to %s', (value) => {
     render(createField('olives'));
 

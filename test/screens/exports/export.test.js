@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { parse } from 'csv-parse/sync';
 
 import { openFromMenu, setOnline } from '../../support/pages/office';
-import { createReceiptScenario } from '../../support/pages/receipts';
+import { createReceiptScenario, openReceipt, saveCorrection } from '../../support/pages/receipts';
 import { pickDay, pressControl, renderSignedInApp } from '../../support/renderApp';
 
 const renderExport = async () => {
@@ -27,6 +27,20 @@ describe('Export', () => {
     await renderExport();
 
     expect(screen.root).toHaveTextContent(/Receipts1Weighings2Net weight800\.5 kg/);
+  });
+
+  it('warns of a correction that has not reached the server', async () => {
+    const scenario = createReceiptScenario();
+    await renderSignedInApp(scenario, scenario.admin);
+    await setOnline(scenario, false);
+    await openReceipt();
+    await pressControl('Correct');
+    await saveCorrection({ Net: '480', Reason: 'scale misread' });
+    await pressControl('Back');
+
+    await openFromMenu(/Export/);
+
+    expect(screen.getByText(/^1 receipt or its correction has not reached/)).toBeOnTheScreen();
   });
 
   it('syncs first, so that the file has another phone’s latest receipt', async () => {

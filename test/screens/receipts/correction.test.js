@@ -36,6 +36,15 @@ describe('the correction form', () => {
     expect(screen.getByLabelText('Gross')).toHaveDisplayValue('490');
   });
 
+  it('shows beside Save the net that a later tare change left', async () => {
+    await renderCorrection();
+    await fillField('Net', '480');
+
+    await fillField('Crates', '12');
+
+    expect(screen.getByText('Net: 500 kg → 476 kg')).toBeOnTheScreen();
+  });
+
   it('shows the new total of the receipt', async () => {
     await renderCorrection({ weighings: [{ grossKg: 520 }, { grossKg: 320 }] });
     await pressControl(/Bin 2/);

@@ -9,7 +9,13 @@ import {
   waitForNextSync,
 } from '../../support/pages/receipts';
 import { finishAndIssue, renderDraft } from '../../support/pages/weighing';
-import { advanceTimers, fillField, pressControl, renderSignedInApp } from '../../support/renderApp';
+import {
+  advanceTimers,
+  fillField,
+  pressControl,
+  renderSignedInApp,
+  signIn,
+} from '../../support/renderApp';
 
 const listRecipients = (api) => api.listEmails().map(({ to }) => to);
 
@@ -52,6 +58,23 @@ describe('Receipt detail', () => {
     });
 
     expect(screen.getByText('Bin 2: read as 525 kg, recorded as 52.5 kg.')).toBeOnTheScreen();
+  });
+
+  it('names the bin whose later reading disagrees, and the reading', async () => {
+    await renderReceipt({ weighings: [{ grossKg: 520, readKg: 528, readState: 'manual' }] });
+
+    expect(screen.getByText('Bin 1: read later as 528 kg, recorded as 520 kg.')).toBeOnTheScreen();
+  });
+
+  it('names the author who was disabled before the upload', async () => {
+    const { api, admin, operator } = await renderDraft([520]);
+    api.updateUser(operator.uid, { active: false });
+    await finishAndIssue();
+    await signIn(admin);
+
+    await openReceipt();
+
+    expect(screen.getByText(/after the account of Nikos Pappas was disabled/)).toBeOnTheScreen();
   });
 
   it('shows the bins after the tenth on request', async () => {
@@ -165,6 +188,31 @@ describe('Resend', () => {
     await pressControl('Save and send');
 
     expect(screen.getByText('Enter an email such as name@example.gr')).toBeOnTheScreen();
+  });
+});
+
+describe('a receipt whose email failed', () => {
+  let scenario;
+
+  beforeEach(async () => {
+    scenario = createReceiptScenario();
+    scenario.api.setSmtpFailing(true);
+    scenario.api.addCorrection(scenario.receipt, { newKg: 480 });
+    await renderSignedInApp(scenario);
+    await openReceipt();
+  });
+
+  it('says that the PDF was not delivered', () => {
+    expect(screen.getByText(/^The PDF was not delivered after 5 attempts/)).toBeOnTheScreen();
+  });
+
+  it('returns to issued on Resend', async () => {
+    await setOnline(scenario, false);
+
+    await pressControl('Resend');
+
+    expect(screen.getByText('Issued')).toBeOnTheScreen();
+    expect(screen.queryByText('Email failed')).toBeNull();
   });
 });
 

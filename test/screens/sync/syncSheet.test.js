@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { createScenario } from '../../support/createScenario.mjs';
 import { setOnline, signOut } from '../../support/pages/office';
-import { openTab, renderReceipt } from '../../support/pages/receipts';
+import { openTab, renderReceipt, voidOpenReceipt } from '../../support/pages/receipts';
 import { finishAndIssue, renderDraft, typeIntoEntry } from '../../support/pages/weighing';
 import { fillField, pressControl, renderSignedInApp, signIn } from '../../support/renderApp';
 
@@ -126,6 +126,17 @@ describe('a receipt that the server refused', () => {
 
     expect(screen.getByText('Bin 1')).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: 'Finish' })).toBeOnTheScreen();
+  });
+
+  it('offers Retry but no Edit once it is void', async () => {
+    await pressControl('Close');
+    await pressControl(/Sending stopped/);
+
+    await voidOpenReceipt('wrong producer');
+    await pressControl('Done');
+
+    expect(screen.getByRole('button', { name: 'Retry' })).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: 'Edit' })).toBeNull();
   });
 
   it('can be reopened from Receipt detail too', async () => {

@@ -1,6 +1,8 @@
+import { useContext } from 'react';
 import { Text } from 'react-native';
 
 import { colors, fontFamilies, textVariants } from '../../../themes';
+import { TextScaleLimitContext } from '../textScaleLimit';
 
 /**
  * Text in the app's type scale. `className` is for layout only.
@@ -21,16 +23,22 @@ const AppText = ({
   ...textProps
 }) => {
   const { fontSize, lineHeight, maxScale, ...defaults } = textVariants[variant];
+  const scaleLimit = useContext(TextScaleLimitContext);
   const textStyle = {
     fontSize,
-    lineHeight,
+    // With a fixed line height, iOS can shrink fitted text to its minimum size.
+    lineHeight: textProps.adjustsFontSizeToFit ? undefined : lineHeight,
     color: colors[color],
     fontFamily: fontFamilies[weight ?? defaults.weight],
     fontVariant: (tabular ?? defaults.tabular) ? ['tabular-nums'] : undefined,
   };
 
   return (
-    <Text maxFontSizeMultiplier={maxScale} style={[textStyle, style]} {...textProps}>
+    <Text
+      maxFontSizeMultiplier={Math.min(maxScale, scaleLimit)}
+      style={[textStyle, style]}
+      {...textProps}
+    >
       {children}
     </Text>
   );

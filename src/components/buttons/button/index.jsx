@@ -1,6 +1,6 @@
 import { ActivityIndicator, Pressable } from 'react-native';
 
-import { colors } from '../../../themes';
+import { colors, useHasLargeText } from '../../../themes';
 import { useAsyncPress } from '../../../utils/useAsyncPress';
 import AppText from '../../basics/appText';
 import Icon from '../../basics/icon';
@@ -45,6 +45,7 @@ const Button = ({
   ...pressableProps
 }) => {
   const { isPending, handlePress } = useAsyncPress(onPress);
+  const hasLargeText = useHasLargeText();
   const isBusy = busy || isPending;
   const isLink = variant === 'link';
   const { color, className: variantClassName } = VARIANTS[variant];
@@ -63,7 +64,7 @@ const Button = ({
       {...pressableProps}
     >
       {isBusy && <ActivityIndicator aria-hidden color={colors[color]} />}
-      {!isBusy && icon ? <Icon name={icon} size={iconSize} color={color} /> : null}
+      {!isBusy && !hasLargeText && icon ? <Icon name={icon} size={iconSize} color={color} /> : null}
       <AppText
         variant={stacked ? 'caption' : textVariant}
         weight="bold"

@@ -2,6 +2,7 @@ import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { floatingShadow } from '../../../themes';
+import TextScaleLimit from '../../basics/textScaleLimit';
 import Button from '../button';
 
 /**
@@ -17,12 +18,14 @@ const FloatingButton = ({ label, onPress, icon = 'plus', aboveTabBar = false }) 
   const insets = useSafeAreaInsets();
 
   return (
-    <View
-      className="absolute right-5 max-w-[88%] rounded-md"
-      style={[floatingShadow, { bottom: 18 + (aboveTabBar ? 0 : insets.bottom) }]}
-    >
-      <Button label={label} icon={icon} onPress={onPress} />
-    </View>
+    <TextScaleLimit>
+      <View
+        className="absolute right-5 max-w-[88%] rounded-md"
+        style={[floatingShadow, { bottom: 18 + (aboveTabBar ? 0 : insets.bottom) }]}
+      >
+        <Button label={label} icon={icon} onPress={onPress} />
+      </View>
+    </TextScaleLimit>
   );
 };
 

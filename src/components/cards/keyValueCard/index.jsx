@@ -33,7 +33,7 @@ const KeyValueCard = ({ rows, className = '' }) => (
           <AppText color="textSecondary" className="max-w-full">
             {label}
           </AppText>
-          <AppText weight="semibold" tabular className="max-w-full grow text-right">
+          <AppText weight="semibold" tabular className="ml-auto max-w-full">
             {value}
           </AppText>
         </View>

@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 
-import { tones } from '../../../themes';
+import { tones, useHasLargeText } from '../../../themes';
 import { useTranslation } from '../../../translations';
 import AppText from '../../basics/appText';
 import Icon from '../../basics/icon';
@@ -31,13 +31,14 @@ const Notice = ({
   className = '',
 }) => {
   const { t } = useTranslation();
+  const hasLargeText = useHasLargeText();
   const { color, surfaceClassName } = tones[tone];
 
   return (
     <View
       className={`flex-row items-start gap-3 rounded-md px-4 py-3 ${surfaceClassName} ${className}`}
     >
-      <Icon name={icon} size={22} color={color} />
+      {!hasLargeText && <Icon name={icon} size={22} color={color} />}
       <View className="flex-1">
         <View
           accessible

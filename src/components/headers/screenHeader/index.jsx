@@ -3,6 +3,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useTranslation } from '../../../translations';
 import AppText from '../../basics/appText';
+import TextScaleLimit from '../../basics/textScaleLimit';
 import IconButton from '../../buttons/iconButton';
 
 /**
@@ -20,25 +21,29 @@ const ScreenHeader = ({ title, subtitle, onBack, right, children }) => {
   const insets = useSafeAreaInsets();
 
   return (
-    <View className="bg-header" style={{ paddingTop: insets.top }}>
-      <View
-        className={`min-h-16 flex-row items-center gap-1 py-2 ${onBack ? 'pl-2' : 'pl-5'} ${onBack && right ? 'pr-2' : 'pr-5'}`}
-      >
-        {onBack ? <IconButton icon="arrow-left" label={t('common.back')} onPress={onBack} /> : null}
-        <View className="flex-1">
-          <AppText role="heading" variant={onBack ? 'heading' : 'title'} numberOfLines={2}>
-            {title}
-          </AppText>
-          {subtitle ? (
-            <AppText variant="detail" numberOfLines={1}>
-              {subtitle}
-            </AppText>
+    <TextScaleLimit>
+      <View className="bg-header" style={{ paddingTop: insets.top }}>
+        <View
+          className={`min-h-16 flex-row items-center gap-1 py-2 ${onBack ? 'pl-2' : 'pl-5'} ${onBack && right ? 'pr-2' : 'pr-5'}`}
+        >
+          {onBack ? (
+            <IconButton icon="arrow-left" label={t('common.back')} onPress={onBack} />
           ) : null}
+          <View className="flex-1">
+            <AppText role="heading" variant={onBack ? 'heading' : 'title'} numberOfLines={2}>
+              {title}
+            </AppText>
+            {subtitle ? (
+              <AppText variant="detail" numberOfLines={1}>
+                {subtitle}
+              </AppText>
+            ) : null}
+          </View>
+          {right}
         </View>
-        {right}
+        {children ? <View className="gap-3 px-5 pb-4">{children}</View> : null}
       </View>
-      {children ? <View className="gap-3 px-5 pb-4">{children}</View> : null}
-    </View>
+    </TextScaleLimit>
   );
 };
 

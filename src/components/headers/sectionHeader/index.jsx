@@ -1,6 +1,7 @@
 import { View } from 'react-native';
 
 import AppText from '../../basics/appText';
+import TextScaleLimit from '../../basics/textScaleLimit';
 
 /**
  * The band that starts a group of rows.
@@ -10,16 +11,18 @@ import AppText from '../../basics/appText';
  * @returns {import('react').ReactNode}
  */
 const SectionHeader = ({ title, value }) => (
-  <View className="min-h-[37px] flex-row items-center gap-3 bg-sectionHeader px-5 py-2">
-    <AppText role="heading" variant="detail" weight="semibold" className="flex-1">
-      {title}
-    </AppText>
-    {value !== undefined && (
-      <AppText variant="detail" weight="semibold" tabular>
-        {value}
+  <TextScaleLimit>
+    <View className="min-h-[37px] flex-row items-center gap-3 bg-sectionHeader px-5 py-2">
+      <AppText role="heading" variant="detail" weight="semibold" className="flex-1">
+        {title}
       </AppText>
-    )}
-  </View>
+      {value !== undefined && (
+        <AppText variant="detail" weight="semibold" tabular>
+          {value}
+        </AppText>
+      )}
+    </View>
+  </TextScaleLimit>
 );
 
 export default SectionHeader;

@@ -28,7 +28,7 @@ const SyncPill = ({ status, label, onPress }) => (
   >
     <View className="min-h-9 flex-row items-center gap-1.5 rounded-full bg-white px-3 py-1">
       <Icon size={20} {...STATUS_ICONS[status]} />
-      <AppText variant="detail" weight="bold" maxFontSizeMultiplier={1.3} className="shrink">
+      <AppText variant="detail" weight="bold" maxFontSizeMultiplier={1.1} className="shrink">
         {label}
       </AppText>
     </View>

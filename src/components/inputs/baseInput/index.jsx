@@ -1,6 +1,8 @@
+import { useContext } from 'react';
 import { TextInput } from 'react-native';
 
 import { colors, fontFamilies, textVariants } from '../../../themes';
+import { TextScaleLimitContext } from '../../basics/textScaleLimit';
 
 // No lineHeight: on iOS it moves the text of a single-line input off centre.
 const INPUT_STYLE = {
@@ -14,16 +16,20 @@ const INPUT_STYLE = {
  * @param {import('react-native').TextInputProps} props
  * @returns {import('react').ReactNode}
  */
-const BaseInput = ({ className = '', ...inputProps }) => (
-  <TextInput
-    placeholderTextColor={colors.textSecondary}
-    cursorColor={colors.text}
-    keyboardAppearance="light"
-    maxFontSizeMultiplier={textVariants.input.maxScale}
-    className={`min-w-0 flex-1 self-stretch ${className}`}
-    style={INPUT_STYLE}
-    {...inputProps}
-  />
-);
+const BaseInput = ({ className = '', ...inputProps }) => {
+  const scaleLimit = useContext(TextScaleLimitContext);
+
+  return (
+    <TextInput
+      placeholderTextColor={colors.textSecondary}
+      cursorColor={colors.text}
+      keyboardAppearance="light"
+      maxFontSizeMultiplier={Math.min(textVariants.input.maxScale, scaleLimit)}
+      className={`min-w-0 flex-1 self-stretch ${className}`}
+      style={INPUT_STYLE}
+      {...inputProps}
+    />
+  );
+};
 
 export default BaseInput;

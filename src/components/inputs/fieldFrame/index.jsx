@@ -30,7 +30,7 @@ const FieldFrame = ({
   return (
     <View className={className}>
       {/* The label is in the flow, so a long or enlarged one grows upward and covers no input. */}
-      <View className="z-10 mx-2.5 -mb-[9px] self-start rounded bg-white px-1.5">
+      <View className="z-10 -mb-[9px] ml-2.5 mr-1 self-start rounded bg-white px-1.5">
         <AppText
           accessible={false}
           importantForAccessibility="no"

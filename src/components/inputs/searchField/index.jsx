@@ -27,7 +27,7 @@ const SearchField = ({
 
   return (
     <View
-      className={`min-h-12 flex-row items-center rounded-md bg-white pl-3.5 ${outlined ? 'border border-outline' : ''} ${className}`}
+      className={`flex-row items-center rounded-md bg-white pl-3.5 ${outlined ? 'border border-outline' : ''} ${className}`}
     >
       <Icon name="magnify" color="textSecondary" />
       <BaseInput
@@ -39,7 +39,7 @@ const SearchField = ({
         autoCapitalize="none"
         autoCorrect={false}
         enterKeyHint="search"
-        className="px-2.5 py-2"
+        className="min-h-12 px-2.5 py-2"
         {...inputProps}
       />
       {value ? (

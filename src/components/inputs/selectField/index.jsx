@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { Platform, View } from 'react-native';
 import RNPickerSelect from 'react-native-picker-select';
 
@@ -66,7 +67,11 @@ const SelectField = ({
 }) => {
   const { t } = useTranslation();
   const selectedOption = options.find((option) => option.value === value);
-  const valueText = selectedOption?.label ?? placeholder ?? t('common.choose');
+  const placeholderText = placeholder ?? t('common.choose');
+  const valueText = selectedOption?.label ?? placeholderText;
+  // Removing the placeholder at the first choice would shift the rows of the open iOS wheel.
+  const [wasInitiallyEmpty] = useState(!selectedOption);
+  const hasPlaceholder = wasInitiallyEmpty || !selectedOption;
   const items = options.map((option) => ({
     key: String(option.value),
     value: String(option.value),
@@ -97,7 +102,7 @@ const SelectField = ({
         <RNPickerSelect
           items={items}
           value={selectedOption ? String(value) : ''}
-          placeholder={selectedOption ? {} : { label: valueText, value: '' }}
+          placeholder={hasPlaceholder ? { label: placeholderText, value: '' } : {}}
           onValueChange={handleValueChange}
           disabled={disabled}
           doneText={t('common.done')}

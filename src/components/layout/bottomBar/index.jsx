@@ -2,6 +2,7 @@ import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import AppText from '../../basics/appText';
+import TextScaleLimit from '../../basics/textScaleLimit';
 
 /**
  * Holds a screen's main action above the bottom safe area.
@@ -16,17 +17,19 @@ const BottomBar = ({ children, row = false, note, divider = true }) => {
   const insets = useSafeAreaInsets();
 
   return (
-    <View
-      className={`gap-2 bg-white px-5 pt-3 ${divider ? 'border-t border-divider' : ''}`}
-      style={{ paddingBottom: insets.bottom + 12 }}
-    >
-      {note ? (
-        <AppText variant="detail" color="textSecondary" className="text-center">
-          {note}
-        </AppText>
-      ) : null}
-      <View className={row ? 'flex-row gap-3' : 'gap-2'}>{children}</View>
-    </View>
+    <TextScaleLimit>
+      <View
+        className={`gap-2 bg-white px-5 pt-3 ${divider ? 'border-t border-divider' : ''}`}
+        style={{ paddingBottom: insets.bottom + 12 }}
+      >
+        {note ? (
+          <AppText variant="detail" color="textSecondary" className="text-center">
+            {note}
+          </AppText>
+        ) : null}
+        <View className={row ? 'flex-row gap-3' : 'gap-2'}>{children}</View>
+      </View>
+    </TextScaleLimit>
   );
 };
 

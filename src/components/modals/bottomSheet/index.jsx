@@ -4,6 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useTranslation } from '../../../translations';
 import AppText from '../../basics/appText';
+import TextScaleLimit from '../../basics/textScaleLimit';
 import IconButton from '../../buttons/iconButton';
 import KeyboardAvoider from '../../layout/keyboardAvoider';
 
@@ -54,9 +55,11 @@ const BottomSheet = ({ visible, title, onClose, onClosed, footer, padded = true,
           style={{ paddingBottom: insets.bottom + 12 }}
         >
           <View className="flex-row items-center gap-2 py-2.5 pl-5 pr-2">
-            <AppText role="heading" variant="heading" className="flex-1">
-              {title}
-            </AppText>
+            <TextScaleLimit>
+              <AppText role="heading" variant="heading" className="flex-1">
+                {title}
+              </AppText>
+            </TextScaleLimit>
             <IconButton icon="close" label={t('common.close')} onPress={onClose} />
           </View>
           <ScrollView
@@ -64,9 +67,16 @@ const BottomSheet = ({ visible, title, onClose, onClosed, footer, padded = true,
             alwaysBounceVertical={false}
             className="grow-0"
           >
-            <View className={padded ? 'gap-4 px-5 pb-2' : ''}>{children}</View>
+            <View className={padded ? 'gap-4 px-5 pb-2' : ''}>
+              {/* A sheet that a header opens would inherit the header's limit. */}
+              <TextScaleLimit maxScale={Infinity}>{children}</TextScaleLimit>
+            </View>
           </ScrollView>
-          {footer ? <View className="gap-2 px-5 pt-3">{footer}</View> : null}
+          {footer ? (
+            <View className="gap-2 px-5 pt-3">
+              <TextScaleLimit>{footer}</TextScaleLimit>
+            </View>
+          ) : null}
         </View>
       </KeyboardAvoider>
     </Modal>

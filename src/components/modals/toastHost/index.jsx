@@ -5,6 +5,7 @@ import Toast from 'react-native-toast-message';
 import { floatingShadow, tones } from '../../../themes';
 import AppText from '../../basics/appText';
 import Icon from '../../basics/icon';
+import TextScaleLimit from '../../basics/textScaleLimit';
 
 const renderToast = (tone, { text1, hide }) =>
   text1 ? (
@@ -16,9 +17,11 @@ const renderToast = (tone, { text1, hide }) =>
           className={`min-h-14 flex-row items-center gap-3 rounded-md px-4 py-3 ${tone.surfaceClassName}`}
         >
           <Icon name={tone.icon} color={tone.color} />
-          <AppText weight="semibold" color={tone.color} className="flex-1">
-            {text1}
-          </AppText>
+          <TextScaleLimit>
+            <AppText weight="semibold" color={tone.color} className="flex-1">
+              {text1}
+            </AppText>
+          </TextScaleLimit>
         </Pressable>
       </View>
     </View>

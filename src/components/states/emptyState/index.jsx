@@ -1,3 +1,4 @@
+import { useHasLargeText } from '../../../themes';
 import { useIsCompact } from '../../../utils/useIsCompact';
 import Button from '../../buttons/button';
 import Illustration from '../../graphics/illustration';
@@ -25,10 +26,11 @@ const EmptyState = ({
   onAction,
 }) => {
   const isCompact = useIsCompact();
+  const hasLargeText = useHasLargeText();
 
   return (
     <StateLayout
-      graphic={<Illustration name={illustration} width={isCompact ? 150 : 200} />}
+      graphic={!hasLargeText && <Illustration name={illustration} width={isCompact ? 150 : 200} />}
       title={title}
       message={message}
     >

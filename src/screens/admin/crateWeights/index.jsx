@@ -1,11 +1,13 @@
 import { View } from 'react-native';
 
 import { AppText, FormScreen, ScreenHeader } from '../../../components';
+import { useHasLargeText } from '../../../themes';
 import { useFormat, useTranslation } from '../../../translations';
 import DiscardGuard from '../../shared/discardGuard';
 import FormFooter from '../../shared/formFooter';
 import FormTextField from '../../shared/formTextField';
 import { getFieldProps } from '../../shared/inputProps';
+import { truncateName } from '../../shared/truncateName';
 import { formatCrateWeights, getCommonCrateWeight } from '../shared/crateWeights';
 import { useCrateWeightsForm } from './controller';
 
@@ -16,6 +18,7 @@ import { useCrateWeightsForm } from './controller';
 const CrateWeightsScreen = ({ navigation }) => {
   const { t } = useTranslation();
   const { formatNumber } = useFormat();
+  const hasLargeText = useHasLargeText();
   const { products, form, submit, isSubmitting } = useCrateWeightsForm();
 
   return (
@@ -43,10 +46,10 @@ const CrateWeightsScreen = ({ navigation }) => {
               hint: t('admin.crateWeights.variesBySize'),
             })}
             selectTextOnFocus
-            label={name}
+            label={truncateName(name)}
             suffix={t('common.kg')}
             keyboardType="decimal-pad"
-            className="w-1/2 px-1.5"
+            className={hasLargeText ? 'w-full px-1.5' : 'w-1/2 px-1.5'}
           />
         ))}
       </View>

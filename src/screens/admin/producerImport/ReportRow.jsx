@@ -1,7 +1,7 @@
 import { memo } from 'react';
 import { View } from 'react-native';
 
-import { AppText, RowText } from '../../../components';
+import { AppText, SplitLine } from '../../../components';
 import { useTranslation } from '../../../translations';
 import { getFieldErrorMessage } from '../../../utils/errorMessages';
 
@@ -69,14 +69,23 @@ const ReportRow = ({ row }) => {
 
   return (
     <View accessible className="gap-2 border-b border-divider px-5 py-3">
-      <View className="flex-row items-start gap-3">
-        <RowText
-          title={row.name || t('producerImport.unnamed')}
-          detail={row.vat && row.field !== 'vat' ? t('producers.vat', { vat: row.vat }) : undefined}
-        />
-        <AppText variant="detail" color="textSecondary" tabular>
-          {t('producerImport.rowNumber', { number: row.rowNumber })}
-        </AppText>
+      <View>
+        <SplitLine
+          end={
+            <AppText variant="detail" color="textSecondary">
+              {t('producerImport.rowNumber', { number: row.rowNumber })}
+            </AppText>
+          }
+        >
+          <AppText variant="rowTitle" numberOfLines={3}>
+            {row.name || t('producerImport.unnamed')}
+          </AppText>
+        </SplitLine>
+        {row.vat && row.field !== 'vat' ? (
+          <AppText variant="detail" color="textSecondary">
+            {t('producers.vat', { vat: row.vat })}
+          </AppText>
+        ) : null}
       </View>
       {row.errorCode ? <Rejection row={row} /> : null}
       {row.changes ? <Changes changes={row.changes} /> : null}

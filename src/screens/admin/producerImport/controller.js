@@ -65,15 +65,15 @@ export const useProducerImport = () => {
     setState({ file, report, isSaved: true });
   };
 
-  const choosing = useAsyncPress(() => previewPickedFile().catch(setError));
-  const saving = useAsyncPress(() => saveFile().catch(setError));
+  const fileSelection = useAsyncPress(() => previewPickedFile().catch(setError));
+  const importSubmission = useAsyncPress(() => saveFile().catch(setError));
 
   return {
     ...state,
     isChecking: Boolean(state.file) && !state.report && !state.error,
-    isSaving: saving.isPending,
-    chooseFile: choosing.handlePress,
+    isSaving: importSubmission.isPending,
+    chooseFile: fileSelection.handlePress,
     setMissingVatStatus: (missingVatStatus) => updateState({ missingVatStatus }),
-    saveImport: saving.handlePress,
+    saveImport: importSubmission.handlePress,
   };
 };

@@ -1,6 +1,8 @@
 import { VAT_STATUSES } from '@kantari/core';
 import { utils, write } from 'xlsx';
 
+import { XLSX_MIME_TYPE } from '../../../exports';
+
 const COLUMN_WIDTHS = {
   name: 34,
   vat: 14,
@@ -39,7 +41,7 @@ export const buildImportTemplate = (t) => {
 
   return {
     fileName: 'kantari_producers.xlsx',
-    mimeType: 'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet',
+    mimeType: XLSX_MIME_TYPE,
     content: write(workbook, {
       bookType: 'xlsx',
       type: 'buffer',

@@ -2,6 +2,7 @@ import { useFormState } from 'react-hook-form';
 import { View } from 'react-native';
 
 import { IconButton } from '../../../components';
+import { useHasLargeText } from '../../../themes';
 import { useTranslation } from '../../../translations';
 import FormTextField from '../../shared/formTextField';
 import { getFieldProps } from '../../shared/inputProps';
@@ -12,11 +13,12 @@ import { getFieldProps } from '../../shared/inputProps';
  */
 const SizeRow = ({ form, index, onRemove }) => {
   const { t } = useTranslation();
+  const hasLargeText = useHasLargeText();
   const { errors } = useFormState({ control: form.control });
   const number = index + 1;
   const weightName = `sizes.${index}.crateWeightKg`;
   // An error message does not fit under the narrow field.
-  const isStacked = Boolean(errors.sizes?.[index]?.crateWeightKg);
+  const isStacked = hasLargeText || Boolean(errors.sizes?.[index]?.crateWeightKg);
 
   return (
     <View className="flex-row items-start">
@@ -28,11 +30,10 @@ const SizeRow = ({ form, index, onRemove }) => {
         />
         <FormTextField
           {...getFieldProps(form, weightName)}
-          selectTextOnFocus
           label={t('admin.product.crateKg')}
           aria-label={t('admin.product.sizeCrateWeight', { number })}
           keyboardType="decimal-pad"
-          className={isStacked ? '' : 'w-[100px]'}
+          className={isStacked ? '' : 'w-[90px]'}
         />
       </View>
       {onRemove ? (

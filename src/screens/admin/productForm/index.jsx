@@ -54,7 +54,7 @@ const ProductFormScreen = ({ navigation, route }) => {
           <FormTextField
             {...getFieldProps(form, 'accountingCode')}
             label={t('producers.fields.accountingCode')}
-            placeholder={t('common.optional')}
+            hint={t('common.optional')}
             autoCapitalize="none"
           />
           <SwitchRow

@@ -5,7 +5,7 @@ import { AppText, Button, Logo } from '../../../components';
 import { useTranslation } from '../../../translations';
 
 const MIN_STACKED_HEIGHT = 190;
-const MIN_ROW_HEIGHT = 80;
+const MIN_ROW_HEIGHT = 56;
 
 const StackedBrand = () => {
   const { t } = useTranslation();
@@ -27,7 +27,7 @@ const RowBrand = () => {
   const { t } = useTranslation();
 
   return (
-    <View className="absolute inset-0 flex-row items-center gap-4 pb-5">
+    <View className="pointer-events-none absolute -top-6 bottom-3 left-0 right-0 flex-row items-center gap-4">
       <Logo size={64} />
       <View className="flex-1">
         <AppText variant="largeTitle" allowFontScaling={false}>

@@ -2,6 +2,7 @@ import { View } from 'react-native';
 
 import { AppText, OptionCard } from '../../../components';
 import { EXPORT_FORMATS } from '../../../exports';
+import { useHasLargeText } from '../../../themes';
 import { useTranslation } from '../../../translations';
 
 const ICONS_BY_FORMAT = {
@@ -17,6 +18,7 @@ const ICONS_BY_FORMAT = {
  */
 const FormatPicker = ({ value, onChange }) => {
   const { t } = useTranslation();
+  const hasLargeText = useHasLargeText();
 
   return (
     <View className="gap-3">
@@ -30,7 +32,7 @@ const FormatPicker = ({ value, onChange }) => {
             detail={t(`exports.formats.${format}`)}
             selected={format === value}
             onPress={() => onChange(format)}
-            className="grow basis-2/5"
+            className={hasLargeText ? 'w-full' : 'grow basis-2/5'}
           />
         ))}
       </View>

@@ -7,13 +7,16 @@ import { summarizeDays } from '../../../redux/selectors/summary';
 import { useFormat, useTranslation } from '../../../translations';
 import { useAdapters } from '../../../utils/adaptersContext';
 
+const isUnsent = ({ reasons }) =>
+  reasons.includes('not_uploaded') || reasons.includes('upload_blocked');
+
 const summarizeRange = (allDays, range) => {
   const days = filterDays(allDays, range);
   const rows = days.flatMap((day) => day.rows);
   return {
     ...summarizeDays(days),
     voidCount: rows.filter(({ isVoid }) => isVoid).length,
-    unsentCount: rows.filter(({ number }) => number === null).length,
+    unsentCount: rows.filter(isUnsent).length,
   };
 };
 

@@ -47,7 +47,7 @@ const FilterSheet = ({ visible, filter, onApply, onClose }) => {
 
   const addChanges = (newChanges) => setChanges({ ...changes, ...newChanges });
 
-  const selectProducer = (producerId) => {
+  const handleProducerSelect = (producerId) => {
     addChanges({ producerId });
     setIsPickingProducer(false);
   };
@@ -59,7 +59,7 @@ const FilterSheet = ({ visible, filter, onApply, onClose }) => {
         title={t('common.producer')}
         onClose={() => setIsPickingProducer(false)}
       >
-        <ProducerPicker onSelect={selectProducer} />
+        <ProducerPicker onSelect={handleProducerSelect} />
       </BottomSheet>
     );
   }

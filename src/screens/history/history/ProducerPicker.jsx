@@ -1,7 +1,7 @@
 import { useDeferredValue, useMemo, useState } from 'react';
 import { View } from 'react-native';
 
-import { AppText, MenuRow, SearchField } from '../../../components';
+import { AppText, EmptyState, MenuRow, SearchField } from '../../../components';
 import { searchProducers } from '../../../redux/selectors/producers';
 import { useTranslation } from '../../../translations';
 import { useSearchableProducers } from '../../shared/hooks/useSearchableProducers';
@@ -53,10 +53,16 @@ const ProducerPicker = ({ onSelect }) => {
           onPress={() => onSelect(producer.id)}
         />
       ))}
-      <AppText color="textSecondary" className="pt-4 text-center">
-        {matches.length === 0 && t('history.noProducerMatches')}
-        {unlistedCount > 0 && t('history.moreProducers', { count: unlistedCount })}
-      </AppText>
+      {matches.length === 0 && (
+        <View>
+          <EmptyState illustration="search" message={t('history.noProducerMatches')} />
+        </View>
+      )}
+      {unlistedCount > 0 && (
+        <AppText color="textSecondary" className="pt-4 text-center">
+          {t('history.moreProducers', { count: unlistedCount })}
+        </AppText>
+      )}
     </View>
   );
 };

@@ -4,7 +4,7 @@ import { memo, useMemo } from 'react';
 import { SectionList, View } from 'react-native';
 import { useSelector } from 'react-redux';
 
-import { AppText, EmptyState, SectionHeader } from '../../../components';
+import { AppText, EmptyState, SectionHeader, SplitLine } from '../../../components';
 import { selectHasPermission } from '../../../redux/selectors/session';
 import { getDayNetKg } from '../../../redux/selectors/summary';
 import { useFormat, useTranslation } from '../../../translations';
@@ -37,11 +37,10 @@ const MatchTotal = ({ days }) => {
   const { formatKg } = useFormat();
 
   return (
-    <View accessible aria-live="polite" className="flex-row items-center gap-3 px-5 py-3">
-      <AppText variant="rowTitle" className="flex-1">
-        {t('common.receiptCount', { count: countRows(days) })}
-      </AppText>
-      <AppText variant="value">{formatKg(sumKg(days.map(getDayNetKg)))}</AppText>
+    <View accessible aria-live="polite" className="px-5 py-3">
+      <SplitLine end={<AppText variant="value">{formatKg(sumKg(days.map(getDayNetKg)))}</AppText>}>
+        <AppText variant="rowTitle">{t('common.receiptCount', { count: countRows(days) })}</AppText>
+      </SplitLine>
     </View>
   );
 };

@@ -7,9 +7,11 @@ import { AppText, Avatar, MenuRow, Screen, ScreenHeader, SectionHeader } from '.
 import { selectCompany, selectUser } from '../../../redux/selectors/session';
 import { useTranslation } from '../../../translations';
 import { useAdapters } from '../../../utils/adaptersContext';
+import { truncateName } from '../../shared/truncateName';
 import SyncIndicator from '../../sync/syncIndicator';
 import SignOutSheet from './SignOutSheet';
 
+const MAX_COMPANY_NAME_LENGTH = 70;
 const COMPANY_ROWS = [
   { key: 'producers', routeName: 'Producers', icon: 'account-group-outline', permission: 'weigh' },
   { key: 'export', routeName: 'Export', icon: 'file-export-outline', permission: 'export' },
@@ -49,7 +51,7 @@ const MenuScreen = ({ navigation }) => {
         </View>
       </ScreenHeader>
       <ScrollView>
-        <SectionHeader title={company.name} />
+        <SectionHeader title={truncateName(company.name, MAX_COMPANY_NAME_LENGTH)} />
         {permittedRows.map(({ key, routeName, icon }) => (
           <MenuRow
             key={key}

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 
 import { AppText, ListRow, MenuRow, Notice, SectionHeader } from '../../../components';
-import { selectRecordItems } from '../../../redux/selectors/outbox';
+import { selectBlockedItem } from '../../../redux/selectors/outbox';
 import { selectProductsById } from '../../../redux/selectors/products';
 import { selectCompany } from '../../../redux/selectors/session';
 import { selectProducerSeasonSummary } from '../../../redux/selectors/summary';
@@ -29,9 +29,7 @@ const ProducerOverview = ({ producer: { id: producerId, archived }, hasReceipts 
   const { netKg, products } = useSelector((state) =>
     selectProducerSeasonSummary(state, producerId),
   );
-  const blockedItem = useSelector((state) =>
-    selectRecordItems(state, producerId).find(({ isBlocked }) => isBlocked),
-  );
+  const blockedItem = useSelector((state) => selectBlockedItem(state, producerId));
 
   const openHistory = (filter) =>
     navigation.popTo('Tabs', { screen: 'History', params: { filter: { producerId, ...filter } } });

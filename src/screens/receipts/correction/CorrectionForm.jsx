@@ -42,7 +42,11 @@ const NewTotal = ({ oldTotalKg, newTotalKg }) => {
 const CorrectionForm = ({ receipt, weighing }) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { form, newTotalKg, changeWeightInput, submit } = useCorrectionForm(receipt, weighing);
+  const { formatKg } = useFormat();
+  const { form, newNetKg, newTotalKg, changeWeightInput, submit } = useCorrectionForm(
+    receipt,
+    weighing,
+  );
   const { control } = form;
 
   const getWeightFieldProps = (name) => ({
@@ -62,8 +66,18 @@ const CorrectionForm = ({ receipt, weighing }) => {
     />
   );
 
+  // A new tare changes the net while the keyboard keeps its field out of view.
+  const netChangeText =
+    newNetKg && newNetKg !== weighing.netKg
+      ? t('receipt.correction.netChange', {
+          oldWeight: formatKg(weighing.netKg),
+          newWeight: formatKg(newNetKg),
+        })
+      : undefined;
+  const footer = <FormFooter control={control} note={netChangeText} onPress={submit} />;
+
   return (
-    <FormScreen header={header} footer={<FormFooter control={control} onPress={submit} />}>
+    <FormScreen header={header} footer={footer}>
       <View className="flex-row gap-3">
         <WeighingPhoto
           weighing={weighing}

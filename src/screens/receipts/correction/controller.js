@@ -19,6 +19,7 @@ import {
 /**
  * @typedef {object} CorrectionForm
  * @property {import('react-hook-form').UseFormReturn} form
+ * @property {number | null} newNetKg
  * @property {number | null} newTotalKg Null while the net weight is not valid.
  * @property {(name: string, text: string) => void} changeWeightInput
  * @property {() => Promise<void>} submit
@@ -66,5 +67,5 @@ export const useCorrectionForm = (receipt, weighing) => {
 
   const { submit } = useFormSubmit(form, saveCorrection);
   const newTotalKg = newNetKg ? sumKg([receipt.netTotalKg, -weighing.netKg, newNetKg]) : null;
-  return { form, newTotalKg, changeWeightInput, submit };
+  return { form, newNetKg, newTotalKg, changeWeightInput, submit };
 };

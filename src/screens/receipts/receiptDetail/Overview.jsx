@@ -1,6 +1,7 @@
 import { View } from 'react-native';
 
 import { AppText, Avatar, SplitLine, StatusChip, SuccessBanner } from '../../../components';
+import { useHasLargeText } from '../../../themes';
 import { useFormat, useTranslation } from '../../../translations';
 import { STYLES_BY_REASON } from '../shared/reasonChips';
 
@@ -22,13 +23,14 @@ const getStatusChip = (t, { formatDate, formatDayMonth, formatTime }, receipt) =
 const Overview = ({ receipt, isJustIssued }) => {
   const { t } = useTranslation();
   const format = useFormat();
+  const hasLargeText = useHasLargeText();
   const { producer, product, size } = receipt.snapshot;
 
   return (
     <>
       {isJustIssued && <SuccessBanner title={t('receipt.issued')} />}
       <View className="flex-row items-center gap-3.5 px-5 py-4">
-        <Avatar name={producer.name} />
+        {!hasLargeText && <Avatar name={producer.name} />}
         <View className="flex-1 gap-1">
           <SplitLine
             centered

@@ -2,7 +2,7 @@ import { View } from 'react-native';
 import { useSelector } from 'react-redux';
 
 import { Notice } from '../../../components';
-import { selectRecordItems } from '../../../redux/selectors/outbox';
+import { selectBlockedItem } from '../../../redux/selectors/outbox';
 import { selectReceiptRow } from '../../../redux/selectors/receipts';
 import { selectIsOnline } from '../../../redux/selectors/sync';
 import { useFormat, useTranslation } from '../../../translations';
@@ -23,9 +23,7 @@ const ReasonNotices = ({ receipt, email, editEmailAction }) => {
   const format = useFormat();
   const isOnline = useSelector(selectIsOnline);
   const row = useSelector((state) => selectReceiptRow(state, receipt.id));
-  const blockedItem = useSelector((state) =>
-    selectRecordItems(state, receipt.id).find(({ isBlocked }) => isBlocked),
-  );
+  const blockedItem = useSelector((state) => selectBlockedItem(state, receipt.id));
   const reasons = listVisibleReasons(row);
 
   const renderNotice = (reason) => {

@@ -1,4 +1,4 @@
-import { TONES_BY_BAND } from '../../shared/deviationChip';
+import { getDeviationChip } from '../../shared/deviationChip';
 
 /** @typedef {{label: string, tone: import('../../../themes').Tone, icon?: string}} Chip */
 
@@ -27,11 +27,7 @@ export const STYLES_BY_REASON = {
  * @returns {Chip}
  */
 export const getReasonChip = (reason, { t, format, row: { deviation, revision }, isOnline }) => {
-  if (reason === 'out_of_tolerance') {
-    const key = deviation.kg > 0 ? 'weighing.percentOver' : 'weighing.percentUnder';
-    const label = t(key, { percent: format.formatPercent(deviation.pct) });
-    return { label, tone: TONES_BY_BAND[deviation.band] };
-  }
+  if (reason === 'out_of_tolerance') return getDeviationChip(t, format, deviation);
   const label =
     reason === 'not_uploaded' && !isOnline
       ? t('receipt.waitingForSignal')

@@ -4,23 +4,27 @@ import { useFormat, useTranslation } from '../../../translations';
 export const TONES_BY_BAND = { green: 'success', amber: 'warning', red: 'danger' };
 
 /**
+ * @param {import('../../../translations/translate').Translate} t
+ * @param {import('../../../utils/format').Formatters} format
+ * @param {import('@kantari/core').Deviation} deviation
+ * @returns {{label: string, tone: import('../../../themes').Tone}}
+ */
+export const getDeviationChip = (t, { formatPercent }, { band, kg, pct }) => {
+  const deviationKey = kg > 0 ? 'weighing.percentOver' : 'weighing.percentUnder';
+  const key = band === 'green' ? 'weighing.withinTolerance' : deviationKey;
+  return { label: t(key, { percent: formatPercent(pct) }), tone: TONES_BY_BAND[band] };
+};
+
+/**
  * Says by how many percent the net weight differs from the expected one.
  * @param {{deviation: import('@kantari/core').Deviation}} props
  * @returns {import('react').ReactNode}
  */
-const DeviationChip = ({ deviation: { band, kg, pct } }) => {
+const DeviationChip = ({ deviation }) => {
   const { t } = useTranslation();
-  const { formatPercent } = useFormat();
-  const values = { percent: formatPercent(pct) };
-  const deviationLabel =
-    kg > 0 ? t('weighing.percentOver', values) : t('weighing.percentUnder', values);
+  const format = useFormat();
 
-  return (
-    <StatusChip
-      tone={TONES_BY_BAND[band]}
-      label={band === 'green' ? t('weighing.withinTolerance') : deviationLabel}
-    />
-  );
+  return <StatusChip {...getDeviationChip(t, format, deviation)} />;
 };
 
 export default DeviationChip;

@@ -8,16 +8,16 @@ import FormError from '../formError';
 /**
  * The submit button of a form, under the reason why it failed or cannot be used. Other props go to
  * the Button.
- * @param {{control: import('react-hook-form').Control, needsConnection?: boolean}} props
+ * @param {{control: import('react-hook-form').Control, note?: string, needsConnection?: boolean}} props
  * @returns {import('react').ReactNode}
  */
-const FormFooter = ({ control, needsConnection = false, ...buttonProps }) => {
+const FormFooter = ({ control, note, needsConnection = false, ...buttonProps }) => {
   const { t } = useTranslation();
   const isOnline = useSelector(selectIsOnline);
   const isBlocked = needsConnection && !isOnline;
 
   return (
-    <BottomBar note={isBlocked ? t('admin.offlineForm') : undefined}>
+    <BottomBar note={isBlocked ? t('admin.offlineForm') : note}>
       {!isBlocked && <FormError control={control} />}
       <Button label={t('common.save')} disabled={isBlocked} {...buttonProps} />
     </BottomBar>

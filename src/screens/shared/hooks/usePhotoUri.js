@@ -20,6 +20,6 @@ export const usePhotoUri = (checksum) => {
     if (isOnline) retryFailedLoad();
   }, [isOnline]);
 
-  // The previous photo must never stand beside the weight of a retake.
+  // The previous photo must not be displayed with the weight of a retake.
   return { uri: isLoading ? undefined : value, isLoading, isMissing: Boolean(error), reload };
 };

@@ -18,7 +18,7 @@ import OpenDrafts from './OpenDrafts';
 import RevocationNotices from './RevocationNotices';
 
 /**
- * The open drafts, and the receipts that need a look.
+ * The open drafts, and the receipts that have an attention reason.
  * @returns {import('react').ReactNode}
  */
 const AttentionScreen = () => {

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 
 import { Button, FieldMessage, Notice } from '../../../components';
+import { selectReceiptRow } from '../../../redux/selectors/receipts';
 import { selectHasPermission } from '../../../redux/selectors/session';
 import { reopenReceipt } from '../../../redux/thunks/issuing';
 import { sendWithoutPhoto } from '../../../redux/thunks/receipts';
@@ -25,6 +26,7 @@ const BlockedRecord = ({ item: { kind, lastError, payload, recordId }, title, on
   const dispatch = useDispatch();
   const navigation = useNavigation();
   const canSend = useSelector((state) => selectHasPermission(state, 'weigh'));
+  const isVoid = useSelector((state) => selectReceiptRow(state, recordId)?.isVoid);
   const [actionError, setActionError] = useState(null);
 
   const editReceipt = async () => {
@@ -55,7 +57,7 @@ const BlockedRecord = ({ item: { kind, lastError, payload, recordId }, title, on
       {canSend && (
         <View className="flex-row flex-wrap gap-2">
           {renderAction(t('common.retry'), () => dispatch(retryRecord(recordId)))}
-          {kind === 'receipt' && renderAction(t('common.edit'), editReceipt)}
+          {kind === 'receipt' && !isVoid && renderAction(t('common.edit'), editReceipt)}
           {kind === 'producer' &&
             payload.operation !== 'delete' &&
             renderAction(t('common.edit'), editProducer)}

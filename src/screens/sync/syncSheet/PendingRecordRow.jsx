@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 
-import { AppText, RowText, StatusChip } from '../../../components';
+import { AppText, SplitLine, StatusChip } from '../../../components';
 import { useFormat, useTranslation } from '../../../translations';
 import BlockedRecord from '../blockedRecord';
 import { describeDelay, describeItems } from './controller';
@@ -16,16 +16,23 @@ const PendingRecordRow = ({ record, status, onNavigate }) => {
   const { t } = useTranslation();
   const delay = describeDelay(t, useFormat(), record, status);
   const { blockedItem, producerName } = record;
+  const statusChip = blockedItem ? (
+    <StatusChip tone="danger" label={t('sync.blocked')} />
+  ) : (
+    <StatusChip icon="clock-outline" label={t('sync.waiting')} />
+  );
 
   return (
     <View className="gap-1.5 border-b border-divider py-3">
-      <View className="flex-row items-center gap-3">
-        <RowText title={producerName} detail={describeItems(t, record)} />
-        {blockedItem ? (
-          <StatusChip tone="danger" label={t('sync.blocked')} />
-        ) : (
-          <StatusChip icon="clock-outline" label={t('sync.waiting')} />
-        )}
+      <View>
+        <SplitLine end={statusChip}>
+          <AppText variant="rowTitle" numberOfLines={3}>
+            {producerName}
+          </AppText>
+        </SplitLine>
+        <AppText variant="detail" color="textSecondary">
+          {describeItems(t, record)}
+        </AppText>
       </View>
       {delay ? (
         <AppText variant="detail" color="warning">

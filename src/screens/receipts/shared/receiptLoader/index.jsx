@@ -2,7 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 
 import { EmptyState, ErrorState, LoadingState, Screen, ScreenHeader } from '../../../../components';
 import { useTranslation } from '../../../../translations';
-import { getErrorMessage } from '../../../../utils/errorMessages';
 import { useReceipt } from '../../../shared/hooks/useReceipt';
 
 /**
@@ -23,7 +22,7 @@ const ReceiptLoader = ({ receiptId, title, children }) => {
     <Screen bottomInset>
       <ScreenHeader title={title} onBack={navigation.goBack} />
       {isLoading && <LoadingState />}
-      {error ? <ErrorState message={getErrorMessage(t, error)} onRetry={reload} /> : null}
+      {error ? <ErrorState message={t('errors.storage_read_failed')} onRetry={reload} /> : null}
       {!isLoading && !error && <EmptyState illustration="search" message={t('receipt.notFound')} />}
     </Screen>
   );

@@ -1,13 +1,13 @@
 import { View } from 'react-native';
 
-import { AppText, Icon } from '../../../../components';
+import { AppText, FieldRow, Icon } from '../../../../components';
 import { useFormat, useTranslation } from '../../../../translations';
 
 // A longer number does not fit a 360-point screen at the display size.
 const MAX_DISPLAY_LENGTH = 11;
 
 const CountCard = ({ icon, count, label }) => (
-  <View accessible className="flex-1 flex-row items-center gap-3 rounded-md bg-white px-3.5 py-2">
+  <View accessible className="flex-row items-center gap-3 rounded-md bg-white px-3.5 py-2">
     <Icon name={icon} color="textSecondary" />
     <View className="flex-1">
       <AppText variant="heading" tabular>
@@ -33,7 +33,7 @@ const Headline = ({ period, summary: { netKg, receiptCount, producerCount } }) =
   return (
     <View className="bg-header px-5 pb-4">
       <AppText>{period}</AppText>
-      <View accessible className="flex-row flex-wrap items-baseline gap-x-2">
+      <View accessible className="mb-2 flex-row flex-wrap items-baseline gap-x-2">
         <AppText variant={netText.length > MAX_DISPLAY_LENGTH ? 'headline' : 'display'}>
           {netText}
         </AppText>
@@ -41,7 +41,7 @@ const Headline = ({ period, summary: { netKg, receiptCount, producerCount } }) =
           {t('summary.kgNet')}
         </AppText>
       </View>
-      <View className="mt-2 flex-row gap-3">
+      <FieldRow>
         <CountCard
           icon="receipt-text-outline"
           count={formatNumber(receiptCount)}
@@ -52,7 +52,7 @@ const Headline = ({ period, summary: { netKg, receiptCount, producerCount } }) =
           count={formatNumber(producerCount)}
           label={t('summary.producers', { count: producerCount })}
         />
-      </View>
+      </FieldRow>
     </View>
   );
 };

@@ -1,7 +1,7 @@
 import { Pressable, View } from 'react-native';
 import { useSelector } from 'react-redux';
 
-import { AppText, Icon, ProgressBar } from '../../../../components';
+import { AppText, Icon, ProgressBar, SplitLine } from '../../../../components';
 import { selectProductsById } from '../../../../redux/selectors/products';
 import { useFormat, useTranslation } from '../../../../translations';
 
@@ -27,8 +27,8 @@ const ProductTotalRow = ({ total: { productId, netKg, receiptCount }, periodNetK
       className="min-h-14 flex-row items-center gap-2 border-b border-divider py-3 pl-5 pr-3 active:bg-muted"
     >
       <View className="flex-1 gap-2">
-        <View className="flex-row items-center gap-3">
-          <View className="flex-1 flex-row flex-wrap items-baseline gap-x-2.5">
+        <SplitLine centered end={<AppText variant="value">{formatKg(netKg)}</AppText>}>
+          <View className="flex-row flex-wrap items-baseline gap-x-2.5">
             <AppText variant="rowTitle" numberOfLines={2} className="max-w-full">
               {name}
             </AppText>
@@ -36,8 +36,7 @@ const ProductTotalRow = ({ total: { productId, netKg, receiptCount }, periodNetK
               {t('common.receiptCount', { count: receiptCount })}
             </AppText>
           </View>
-          <AppText variant="value">{formatKg(netKg)}</AppText>
-        </View>
+        </SplitLine>
         <View aria-hidden>
           <ProgressBar label={name} value={netKg} max={periodNetKg} />
         </View>
