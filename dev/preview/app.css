@@ -8,6 +8,11 @@ body,
   overflow: hidden;
 }
 
+/* Without it, Chromium on Linux rounds each letter's width to a pixel, which a phone does not. */
+body * {
+  text-rendering: geometricPrecision;
+}
+
 #root {
   display: flex;
   flex-direction: column;
@@ -22,6 +27,11 @@ input,
 textarea,
 select {
   outline: none;
+}
+
+/* react-native-web ignores thumbColor while a switch is on. */
+div:has(+ [role='switch']:checked) {
+  background-color: #003a60 !important;
 }
 
 /* The first load waits while Vite compiles the app. */

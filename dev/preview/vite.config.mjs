@@ -43,6 +43,8 @@ export default defineConfig(({ mode }) => ({
     rolldownOptions: {
       input: PAGES.map((page) => path.join(PREVIEW_DIRECTORY, page)),
       moduleTypes: MODULE_TYPES,
+      // A warning for each library file with 'use client' would bury a build error.
+      checks: { moduleLevelDirective: false },
     },
   },
   server: {
