@@ -1,3 +1,5 @@
+import pg from 'pg';
+
 import { Device } from '../auth/device.model.js';
 import { LoginFailure } from '../auth/loginFailure.model.js';
 import { Session } from '../auth/session.model.js';
@@ -22,9 +24,19 @@ export const CONNECTION_TIMEOUTS = {
   idle_in_transaction_session_timeout: 30_000,
 };
 
+// Sequelize adds its error listener a tick after a client has connected. An error within that tick
+// would end the process; with this listener, it only fails the client's first query.
+class Client extends pg.Client {
+  constructor(config) {
+    super(config);
+    this.on('error', () => {});
+  }
+}
+
 /** @returns {import('sequelize-typescript').SequelizeOptions} */
 export const createSequelizeOptions = () => ({
   dialect: 'postgres',
+  dialectModule: { ...pg, Client },
   dialectOptions: { ...CONNECTION_TIMEOUTS, application_name: 'kantari' },
   pool: { max: 10, acquire: 15_000, idle: 60_000 },
   define: { underscored: true, timestamps: false },
