@@ -46,8 +46,8 @@ describe('chooseReading', () => {
     expect(chooseAmong({ x: 160 }).confidence).toBe(0.6);
   });
 
-  it('is not confident about a single digit', () => {
-    expect(chooseAmong({ text: '8' }).confidence).toBe(0.6);
+  it('is not confident about a single digit that is slightly uncertain', () => {
+    expect(chooseAmong({ text: '8', probability: 0.97 }).confidence).toBeLessThan(0.8);
   });
 
   it('is not confident about a leading zero without a point, which suggests a missed point', () => {

@@ -74,7 +74,7 @@ export const generateDetectorSample = async (random, backgrounds) => {
     y: size.height / 2 + random.uniform(-0.35, 0.35) * (size.height - height),
     height,
     angle: !isTightFrame && random.chance(0.3) ? random.uniform(-0.55, 0.55) : random.normal(0.05),
-    shear: random.normal(0.08),
+    shear: random.normal(0.12),
   };
   const clutter = Array.from(
     { length: device ? random.integer(1, 3) : random.integer(0, 6) },
@@ -95,7 +95,7 @@ export const generateDetectorSample = async (random, backgrounds) => {
       height: row.height * height,
       angle: pose.angle,
     }))
-    .filter((row) => row.y > 0 && row.y < size.height)
+    .filter((row) => row.x > 0 && row.x < size.width && row.y > 0 && row.y < size.height)
     .map((row) => ({ ...row, x: row.x + left, y: row.y + top }));
   const tile = {
     ...TILE_SIZE,

@@ -103,7 +103,12 @@ export const generateRecognizerSample = async (random, backgrounds) => {
   const centre = { x: size.width / 2, y: size.height / 2, angle };
   const offset = [proposal.x * digitHeight, proposal.y * digitHeight];
   const rowCentre = isTightFrame ? centre : toImagePoint(centre, -offset[0], -offset[1]);
-  const pose = { ...rowCentre, angle, height: digitHeight, shear: random.normal(0.07) };
+  const pose = {
+    ...rowCentre,
+    angle,
+    height: digitHeight,
+    shear: random.normal(random.chance(0.2) ? 0.17 : 0.06),
+  };
   const clutterCount = device ? 0 : random.pick([0, 0, 1, 1, 1, 1, 1, 2]);
   const clutter = Array.from({ length: clutterCount }, () => ({
     ...rowCentre,

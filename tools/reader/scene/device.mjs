@@ -3,39 +3,7 @@ import { Path2D } from '@napi-rs/canvas';
 
 import { drawBackground, drawClutter, drawText } from './clutter.mjs';
 import { BLACK, WHITE, formatColor, mixColors, pickColor } from './color.mjs';
-import { createDisc, createRectangle } from './glyphs.mjs';
-
-const UNITS = [
-  'kg',
-  'kg',
-  'kg',
-  'Kg',
-  'KG',
-  'g',
-  'g',
-  'lb',
-  't',
-  'oz',
-  'pcs',
-  'V',
-  '°C',
-  '%',
-  'kWh',
-];
-const ANNUNCIATORS = [
-  'NET',
-  'ZERO',
-  '>0<',
-  'TARE',
-  'AUTO',
-  'HOLD',
-  'kg',
-  'g',
-  'G',
-  '~',
-  'o',
-  'B/G',
-];
+import { drawLegends, pickStatusMarks } from './annunciators.mjs';
 
 /**
  * Fills polygons as one path.
@@ -81,8 +49,10 @@ const drawHousing = (stage, { left, right, top, bottom }) => {
     drawText(stage, { x: right + 0.2, y: random.uniform(-0.3, 0.5), size: size * 0.6 });
 };
 
-// A backlight that leaks, or a bezel that glints, at one side of the window resembles a 1.
-const drawEdgeLight = ({ context, random }, { left, right, top, bottom }) => {
+// A leak of the backlight or a glint beside the digits resembles a 1.
+const drawEdgeLight = ({ context, random }, { bounds, rows: [row] }) => {
+  const { left, right, top, bottom } = bounds;
+  const besideRow = random.pick([-1, -1, 1]) * (row.width / 2 + random.uniform(0.15, 0.7));
   const color = mixColors(
     random.pick([WHITE, [40, 130, 255]]),
     pickColor(random),
@@ -92,8 +62,8 @@ const drawEdgeLight = ({ context, random }, { left, right, top, bottom }) => {
   context.beginPath();
   context.rect(left, top, right - left, bottom - top);
   context.clip();
-  context.translate(random.pick([left, right]), random.normal(0.25));
-  context.scale(random.logUniform(0.04, 0.3), random.logUniform(0.4, 1.5));
+  context.translate(random.pick([left, right, besideRow, besideRow]), random.normal(0.2));
+  context.scale(random.logUniform(0.03, 0.22), random.logUniform(0.4, 1.3));
   const gradient = context.createRadialGradient(0, 0, 0, 0, 0, 1);
   gradient.addColorStop(0, formatColor(color, random.uniform(0.5, 1)));
   gradient.addColorStop(1, formatColor(color, 0));
@@ -102,7 +72,7 @@ const drawEdgeLight = ({ context, random }, { left, right, top, bottom }) => {
   context.restore();
 };
 
-const drawWindow = ({ context, random }, { appearance, bounds }, outline) => {
+const drawWindow = ({ context, random }, { appearance, bounds, rows }, outline) => {
   for (let bezelIndex = random.integer(0, 2); bezelIndex > 0; bezelIndex -= 1) {
     context.strokeStyle = formatColor(random.chance(0.4) ? BLACK : pickColor(random));
     context.lineWidth = bezelIndex * random.uniform(0.06, 0.35);
@@ -110,7 +80,7 @@ const drawWindow = ({ context, random }, { appearance, bounds }, outline) => {
   }
   context.fillStyle = formatColor(appearance.windowColor);
   context.fill(outline);
-  if (random.chance(0.16)) drawEdgeLight({ context, random }, bounds);
+  if (random.chance(0.16)) drawEdgeLight({ context, random }, { bounds, rows });
   if (random.chance(0.5)) {
     const depth = random.logUniform(0.15, 1.5);
     const shadow = context.createLinearGradient(
@@ -126,51 +96,6 @@ const drawWindow = ({ context, random }, { appearance, bounds }, outline) => {
     return shadow;
   }
   return null;
-};
-
-// Status marks lie near the digits, but never where a decimal point or a minus would be.
-const pickStatusMarks = (random, row) =>
-  Array.from({ length: random.pick([0, 0, 1, 2, 3]) }, () => {
-    const radius = random.uniform(0.05, 0.13);
-    const [x, y] = random.pick([
-      [random.uniform(row.left, row.right), random.uniform(0.72, 0.95) + radius],
-      [random.uniform(row.left, row.right), -random.uniform(0.58, 0.85) - radius],
-      [row.right + random.uniform(0.3, 0.7), random.uniform(-0.5, 0.5)],
-      [row.left - random.uniform(0.3, 0.8), random.pick([-1, 1]) * random.uniform(0.2, 0.5)],
-    ]);
-    return random.pick([
-      createDisc(x, y, radius),
-      createDisc(x, y, radius),
-      [
-        [x - radius * 1.4, y - radius * 1.6],
-        [x + radius * 1.4, y - radius * 1.6],
-        [x, y + radius * 0.4],
-      ],
-      createRectangle(x - radius * 2, y - radius, x + radius * 2, y),
-    ]);
-  });
-
-const drawLegends = (stage, { appearance, rows: [row] }) => {
-  const { context, random } = stage;
-  context.fillStyle = formatColor(appearance.inkColor);
-  if (random.chance(0.45)) {
-    const size = random.uniform(0.2, 0.5);
-    drawText(stage, {
-      text: random.pick(UNITS),
-      x: row.right + random.uniform(0.12, 0.5),
-      y: random.pick([0.5, random.uniform(size - 0.5, 0.5)]),
-      size,
-    });
-  }
-  for (let count = random.pick([0, 0, 1, 3]); count > 0; count -= 1) {
-    const size = random.uniform(0.12, 0.25);
-    const [x, y] = random.pick([
-      [random.uniform(row.left, row.right), -random.uniform(0.6, 0.75)],
-      [random.uniform(row.left, row.right), random.uniform(0.65, 0.8) + size],
-      [row.left - size * 4 - 0.1, random.uniform(-0.3, 0.5)],
-    ]);
-    drawText(stage, { text: random.pick(ANNUNCIATORS), x, y, size });
-  }
 };
 
 const drawSegments = ({ context, emissionContext, random }, { appearance, rows, isOn }) => {

@@ -20,6 +20,21 @@ const placeRow = ({ style, text, blankCellCount, x, y, height, taper }) => {
   };
 };
 
+// A tare, a price or a total: above, below or beside the main row.
+const pickSecondRow = (random, { style, taper }, mainRow) => {
+  const text = pickDisplayText(random);
+  const height = random.uniform(0.35, 1);
+  const width = layOutRow(style, text, 0).width * height;
+  const direction = random.pick([1, 1, -1]);
+  const position = random.chance(0.25)
+    ? {
+        x: direction * ((mainRow.width + width) / 2 + random.uniform(1.4, 2.6)),
+        y: (1 - height) / 2,
+      }
+    : { x: random.normal(0.5), y: direction * (0.5 + height / 2 + random.logUniform(0.15, 0.9)) };
+  return placeRow({ style, taper, text, height, blankCellCount: 0, ...position });
+};
+
 /**
  * Picks a device: its appearance, its rows (the main row first) and the window around them.
  * @param {import('./random.mjs').Random} random
@@ -40,21 +55,7 @@ export const pickDevice = (random) => {
       height: 1,
     }),
   ];
-  if (random.chance(0.18)) {
-    const height = random.uniform(0.35, 1);
-    const y = random.pick([1, 1, -1]) * (0.5 + height / 2 + random.logUniform(0.18, 0.9));
-    rows.push(
-      placeRow({
-        style,
-        taper,
-        blankCellCount: 0,
-        text: pickDisplayText(random),
-        x: random.normal(0.5),
-        y,
-        height,
-      }),
-    );
-  }
+  if (random.chance(0.22)) rows.push(pickSecondRow(random, { style, taper }, rows[0]));
   const bounds = {
     left: Math.min(...rows.map((row) => row.left)) - random.logUniform(0.12, 1.6),
     right: Math.max(...rows.map((row) => row.right)) + random.logUniform(0.1, 1.5),

@@ -14,6 +14,9 @@ const RIVAL_HEIGHT_RATIO = 0.8;
 const MIN_RIVAL_PLAUSIBILITY = 0.5;
 // In digit heights. With less room than the gap between two digits, one may lie outside the photo.
 const MIN_SIDE_MARGIN = 0.45;
+// The recogniser's probability describes generated scenes. The exponents discount it for real ones.
+const PROBABILITY_EXPONENT = 2;
+const WEAK_TEXT_EXPONENT = 12;
 const CERTAIN_ROW_SCORE = 0.8;
 const DOUBTFUL_CONFIDENCE = 0.6;
 
@@ -55,9 +58,9 @@ export const chooseReading = (recognizedRows, photoSize) => {
   if (!dominantRow || !NUMBER_PATTERN.test(dominantRow.text)) return NO_READING;
 
   const { text, probability, score } = dominantRow;
-  const confidence = probability ** 2 * Math.min(1, score / CERTAIN_ROW_SCORE);
+  const exponent = WEAK_TEXT_PATTERN.test(text) ? WEAK_TEXT_EXPONENT : PROBABILITY_EXPONENT;
+  const confidence = probability ** exponent * Math.min(1, score / CERTAIN_ROW_SCORE);
   const isDoubtful =
-    WEAK_TEXT_PATTERN.test(text) ||
     MISSED_POINT_PATTERN.test(text) ||
     reachesSide(dominantRow, photoSize) ||
     rows.some((row) => isRival(row, dominantRow));

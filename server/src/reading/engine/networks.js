@@ -16,6 +16,8 @@ export const loadNetwork = async (name, threadCount) => {
   const modelPath = fileURLToPath(new URL(`../../../models/${name}.onnx`, import.meta.url));
   const session = await InferenceSession.create(modelPath, {
     intraOpNumThreads: threadCount,
+    // Memory patterns are cached per input shape, and the shape varies from photo to photo.
+    enableMemPattern: false,
     // A spinning thread pool would take CPU time from the other network and from the API.
     extra: { session: { intra_op: { allow_spinning: '0' } } },
   });

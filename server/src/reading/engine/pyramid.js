@@ -10,6 +10,9 @@ const MAX_PHOTO_SIDE = 2048;
 // so most rows appear on two levels.
 export const SCAN_SIDES = [768, 384, 192, 96, 48];
 
+// No photo is decoded twice, so the operation cache would only retain large buffers.
+sharp.cache(false);
+
 const resizeImage = async (pipeline, side) => {
   const { data, info } = await pipeline
     .resize(side, side, { fit: 'inside', withoutEnlargement: true })

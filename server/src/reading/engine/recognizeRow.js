@@ -16,6 +16,8 @@ const CROP_VARIANTS = [
   { left: -0.05, right: -0.1, shift: -0.02, scale: 1.14 },
 ];
 const SCREENING_CROP_COUNT = 2;
+// Some indicators put the minus in their first cell, several blank cells from the digits.
+const SIGN_VARIANT = { left: 2.1, right: -0.2, shift: 0, scale: 1 };
 
 const getVariantRegion = (row, { left, right, shift, scale }) =>
   getCropRegion({
@@ -53,5 +55,10 @@ export const recognizeRow = async (runRecognizer, pyramid, row) => {
       return { text, probability: total / outputs.length };
     })
     .sort((first, second) => second.probability - first.probability);
-  return { ...row, ...best };
+  if (best.text === '') return { ...row, ...best };
+
+  // A distant dash may also be a status mark, so it casts doubt without changing the text.
+  const [signOutput] = await readCrops([SIGN_VARIANT]);
+  const minusProbability = getTextProbability(signOutput, `-${best.text}`);
+  return { ...row, text: best.text, probability: best.probability * (1 - minusProbability / 2) };
 };
