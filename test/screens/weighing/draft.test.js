@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import {
   chooseDraftAction,
@@ -156,8 +156,7 @@ describe('changing the draft', () => {
     await weighBin(scenario, 310);
     await pressControl('Back');
 
-    fireEvent.press(screen.getByHintText('Nikos Papadakis'));
-    await advanceTimers();
+    await pressControl(/Nikos Papadakis/);
     await weighBin(scenario, 498);
 
     expect(await issueAndListGrossWeights(scenario)).toEqual([520, 498]);

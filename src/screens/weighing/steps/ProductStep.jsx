@@ -65,7 +65,7 @@ const ProductStep = ({ details, ...stepProps }) => {
         control={control}
         name="sizeId"
         label={t('common.size')}
-        disabled={sizes.length === 0}
+        {...(sizes.length === 0 && { disabled: true, error: undefined })}
         options={sizes.map(({ id, label }) => ({ value: id, label }))}
         onChange={(sizeId) => applySize(sizes.find(({ id }) => id === sizeId))}
       />

@@ -1,7 +1,7 @@
 import { useEffect, useEffectEvent } from 'react';
 import { View } from 'react-native';
 
-import { AppText, Button } from '../../../components';
+import { AppText, Button, TextScaleLimit } from '../../../components';
 import { useTranslation } from '../../../translations';
 
 const UNDO_TIMEOUT_MS = 15_000;
@@ -21,12 +21,14 @@ const UndoBar = ({ undo, onUndo, onTimeout }) => {
   }, [undo]);
 
   return (
-    <View className="flex-row items-center gap-3 bg-card px-5">
-      <AppText weight="semibold" aria-live="polite" className="flex-1">
-        {t(`weighing.undoable.${undo.kind}`, { number: undo.index + 1 })}
-      </AppText>
-      <Button variant="link" icon="undo" label={t('weighing.undo')} onPress={onUndo} />
-    </View>
+    <TextScaleLimit>
+      <View className="flex-row items-center gap-3 bg-card px-5">
+        <AppText weight="semibold" aria-live="polite" className="flex-1">
+          {t(`weighing.undoable.${undo.kind}`, { number: undo.index + 1 })}
+        </AppText>
+        <Button variant="link" icon="undo" label={t('weighing.undo')} onPress={onUndo} />
+      </View>
+    </TextScaleLimit>
   );
 };
 
