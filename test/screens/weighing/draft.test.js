@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import {
   chooseDraftAction,
@@ -156,7 +156,8 @@ describe('changing the draft', () => {
     await weighBin(scenario, 310);
     await pressControl('Back');
 
-    await pressControl(/Nikos Papadakis/);
+    fireEvent.press(screen.getByHintText(/Nikos Papadakis/));
+    await advanceTimers();
     await weighBin(scenario, 498);
 
     expect(await issueAndListGrossWeights(scenario)).toEqual([520, 498]);
