@@ -1,6 +1,6 @@
 import { AppError } from '../utils/AppError';
 
-// The library writes a workbook in one blocking step, with about 7 kB of memory for each row.
+// The library writes a workbook in one blocking step, with about 12 kB of memory for each row.
 const MAX_XLSX_ROW_COUNT = 50_000;
 
 /**
