@@ -12,6 +12,6 @@ export default {
   invalidEmail: 'Γράψτε email όπως name@example.gr',
   vatLength: 'Ο ΑΦΜ πρέπει να έχει 9 ψηφία',
   vatCheckDigit: 'Ο ΑΦΜ δεν είναι έγκυρος. Ελέγξτε κάθε ψηφίο',
-  grossOutOfRange: 'Το μικτό πρέπει να είναι από 0,1 έως 5.000 kg',
+  grossOutOfRange: 'Το μικτό πρέπει να είναι από 0,1 έως 5.000\u00A0kg',
   netNotPositive: 'Το μικτό πρέπει να ξεπερνά το απόβαρο',
 };

@@ -39,7 +39,7 @@ export default {
   waitingForSignal: 'Waiting for signal',
   explanations: {
     out_of_tolerance: '%{actual} against %{expected} expected. The tolerance is %{tolerance}.',
-    voided: 'This receipt keeps its number and counts 0 kg.',
+    voided: 'This receipt keeps its number and counts 0\u00A0kg.',
     corrected: 'It changed after it was issued. See Corrections below.',
     send_failed: 'The PDF was not delivered after 5 attempts. Check the address, or share the PDF.',
     reading_disagrees: 'Bin %{number}: read later as %{reading}, recorded as %{gross}.',
@@ -124,7 +124,7 @@ export default {
     purpose: 'For a wrong producer, a wrong product or a duplicate.',
     warningTitle: 'This cannot be undone',
     consequence:
-      'The receipt keeps its number and counts 0 kg instead of %{weight}. The producer gets a PDF marked void. You can then reissue it as a copy.',
+      'The receipt keeps its number and counts 0\u00A0kg instead of %{weight}. The producer gets a PDF marked void. You can then reissue it as a copy.',
     doneTitle: 'The receipt is void',
     doneMessage:
       'Wrong producer or product? A copy opens as a draft with the same bins and photos, for you to change and issue.',

@@ -12,6 +12,6 @@ export default {
   invalidEmail: 'Enter an email such as name@example.gr',
   vatLength: 'VAT must be 9 digits',
   vatCheckDigit: 'This VAT number is not valid. Check each digit',
-  grossOutOfRange: 'Gross must be between 0.1 and 5,000 kg',
+  grossOutOfRange: 'Gross must be between 0.1 and 5,000\u00A0kg',
   netNotPositive: 'Gross must be more than the tare',
 };

@@ -50,7 +50,7 @@ const Button = ({
   const isLink = variant === 'link';
   const { color, className: variantClassName } = VARIANTS[variant];
   const { textVariant, iconSize, className: sizeClassName } = SIZES[size];
-  const paddingClassName = size === 'large' ? 'px-2.5' : 'px-4';
+  const paddingClassName = size === 'medium' ? 'px-4' : 'px-2.5';
   const rowClassName = isLink ? 'flex-row gap-1.5' : `flex-row gap-2 ${paddingClassName}`;
 
   return (

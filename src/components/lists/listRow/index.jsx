@@ -67,18 +67,20 @@ const ListRow = ({
       {avatarName && !hasLargeText ? <Avatar name={avatarName} /> : leading}
       <View className="flex-1 gap-1">
         <SplitLine centered end={trailing}>
-          <SplitLine end={badge ?? valueText}>
-            <AppText variant="rowTitle" color={titleColor} numberOfLines={3}>
-              {title}
-            </AppText>
-          </SplitLine>
-          {detail ? (
-            <SplitLine end={subValueText}>
-              <AppText variant="detail" color="textSecondary">
-                {detail}
+          <View>
+            <SplitLine end={badge ?? valueText}>
+              <AppText variant="rowTitle" color={titleColor} numberOfLines={3}>
+                {title}
               </AppText>
             </SplitLine>
-          ) : null}
+            {detail ? (
+              <SplitLine end={subValueText}>
+                <AppText variant="detail" color="textSecondary">
+                  {detail}
+                </AppText>
+              </SplitLine>
+            ) : null}
+          </View>
         </SplitLine>
         {chips.length > 0 && (
           <View className="flex-row flex-wrap gap-1">

@@ -7,9 +7,10 @@ import DiscardGuard from '../../shared/discardGuard';
 import FormFooter from '../../shared/formFooter';
 import FormTextField from '../../shared/formTextField';
 import { getFieldProps } from '../../shared/inputProps';
-import { truncateName } from '../../shared/truncateName';
 import { formatCrateWeights, getCommonCrateWeight } from '../shared/crateWeights';
 import { useCrateWeightsForm } from './controller';
+
+const MAX_HALF_WIDTH_LABEL_LENGTH = 16;
 
 /**
  * @param {import('@react-navigation/stack').StackScreenProps} props
@@ -20,6 +21,8 @@ const CrateWeightsScreen = ({ navigation }) => {
   const { formatNumber } = useFormat();
   const hasLargeText = useHasLargeText();
   const { products, form, submit, isSubmitting } = useCrateWeightsForm();
+  const isSingleColumn =
+    hasLargeText || products.some(({ name }) => name.length > MAX_HALF_WIDTH_LABEL_LENGTH);
 
   return (
     <FormScreen
@@ -46,10 +49,10 @@ const CrateWeightsScreen = ({ navigation }) => {
               hint: t('admin.crateWeights.variesBySize'),
             })}
             selectTextOnFocus
-            label={truncateName(name)}
+            label={name}
             suffix={t('common.kg')}
             keyboardType="decimal-pad"
-            className={hasLargeText ? 'w-full px-1.5' : 'w-1/2 px-1.5'}
+            className={isSingleColumn ? 'w-full px-1.5' : 'w-1/2 px-1.5'}
           />
         ))}
       </View>

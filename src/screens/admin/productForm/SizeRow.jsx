@@ -42,7 +42,7 @@ const SizeRow = ({ form, index, onRemove }) => {
           color="textSecondary"
           label={t('admin.product.removeSize', { number })}
           onPress={onRemove}
-          className="-mr-3.5 mt-3.5"
+          className="-mr-5 mt-3.5"
         />
       ) : null}
     </View>

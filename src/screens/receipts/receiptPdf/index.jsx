@@ -50,7 +50,7 @@ const PdfContent = ({ pdf, error, reportViewError, rebuildPdf }) => {
           className="m-3"
         />
       )}
-      <View className="flex-1 bg-divider">
+      <View className="flex-1 bg-divider px-2 pt-2">
         <PdfView key={pdf.uri} uri={pdf.uri} onError={reportViewError} />
       </View>
     </>
