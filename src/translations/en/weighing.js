@@ -111,7 +111,7 @@ export default {
   conflictingBin: 'Bin %{number} was typed as %{weight}, but its photo reads differently.',
   sizeRemoved: 'The chosen size is no longer in the catalogue.',
   chooseSize: 'Choose a size',
-  issueNote: 'Once issued, a receipt changes only by correction.',
+  issueNote: 'Once issued, it changes only by correction.',
   issueReceipt: 'Issue receipt',
   dateWarningTitle: 'Check the phone’s date',
   dateWarningMessage:

@@ -67,7 +67,7 @@ const BinEntryScreen = ({ navigation, route }) => {
     <Screen>
       <ScreenHeader
         title={t('common.binNumber', { number: bin.seq })}
-        subtitle={`${truncateName(producer.name)} · ${product.name}`}
+        subtitle={`${truncateName(producer.name, 20)} · ${product.name}`}
         onBack={navigation.goBack}
         right={
           bin.isEditing && (

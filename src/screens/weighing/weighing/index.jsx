@@ -59,7 +59,7 @@ const WeighingScreen = ({ navigation, route }) => {
     <Screen>
       <ScreenHeader
         title={t('weighing.title')}
-        subtitle={`${truncateName(producer.name)} · ${product.name}`}
+        subtitle={`${truncateName(producer.name, 20)} · ${product.name}`}
         onBack={navigation.goBack}
         right={<DraftMenu details={details} actions={actions} />}
       >
