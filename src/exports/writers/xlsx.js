@@ -5,7 +5,7 @@ import { createProducerTotals } from '../producerTotals';
 import { buildCorrectionRows, buildReceiptRow, buildWeighingRows } from '../rows';
 import { createSheetBuilder } from './xlsxSheet';
 
-// Compression adds half to the write time, so it starts where a file would be too large to email.
+// Compression nearly doubles the write time, so it starts where a file is too large to email.
 const MAX_UNCOMPRESSED_ROW_COUNT = 10_000;
 
 const SHEET_NAMES = {
