@@ -53,6 +53,7 @@ export default [
       'import-x/extensions': ['error', 'ignorePackages', { js: 'never', jsx: 'never' }],
       'import-x/no-cycle': ['error', { ignoreExternal: true }],
       'import-x/no-restricted-paths': ['error', { zones: importZones }],
+      'import-x/no-useless-path-segments': ['error', { noUselessIndex: false }],
       'import-x/prefer-default-export': 'off',
       'jsdoc/require-jsdoc': [
         'error',
@@ -93,7 +94,6 @@ export default [
     files: ['packages/**/*.js', 'server/**/*.js', '**/*.mjs'],
     rules: {
       'import-x/extensions': ['error', 'ignorePackages'],
-      'import-x/no-useless-path-segments': ['error', { noUselessIndex: false }],
     },
   },
   {
