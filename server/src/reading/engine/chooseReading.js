@@ -6,7 +6,7 @@ const WEAK_TEXT_PATTERN = /^[-1]*$|^.$/;
 const MISSED_POINT_PATTERN = /^0\d+$/;
 const NO_READING = { displayText: null, confidence: 0 };
 
-const MIN_PLAUSIBILITY = 0.3;
+const MIN_PLAUSIBILITY = 0.36;
 // A row this much less plausible than the best one is clutter, however tall it is.
 const MIN_PLAUSIBILITY_RATIO = 0.6;
 const EQUAL_HEIGHT_RATIO = 0.88;

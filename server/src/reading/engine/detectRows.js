@@ -7,7 +7,9 @@ import { padImage } from './sampleRegion.js';
 
 const MIN_CELL_SCORE = 0.12;
 const MAX_CELL_COUNT = 600;
-const MAX_ROW_COUNT = 6;
+const MAX_PROPOSAL_COUNT = 12;
+const MIN_ROW_SCORE = 0.3;
+const MAX_ROW_COUNT = 5;
 const REFINEMENT_DIGIT_HEIGHT = 20;
 // The detector halves its input four times.
 const SIZE_MULTIPLE = 16;
@@ -137,8 +139,8 @@ export const detectRows = async (runDetector, pyramid) => {
   );
   const refinedRows = await Promise.all(
     removeDuplicates(rowsByLevel.flat())
-      .slice(0, MAX_ROW_COUNT)
+      .slice(0, MAX_PROPOSAL_COUNT)
       .map((row) => refineRow(runDetector, pyramid, row)),
   );
-  return removeDuplicates(refinedRows.filter(Boolean));
+  return removeDuplicates(refinedRows.filter((row) => row?.score >= MIN_ROW_SCORE)).slice(0, MAX_ROW_COUNT);
 };
