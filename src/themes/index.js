@@ -1,7 +1,6 @@
 // The palette is JSON so that tailwind.config.js, which Node loads as CommonJS, can read it too.
 import colors from './colors.json';
 
-export { useHasLargeText } from './useHasLargeText';
 export { colors };
 
 /** @typedef {keyof typeof colors} ColorName */

@@ -53,3 +53,10 @@ export const getAttentionReasons = (receipt) => {
   const isEmailPending = emailState === 'queued' || emailState === 'waiting_for_photos';
   return isEmailPending ? [...reasons, 'email_pending'] : reasons;
 };
+
+/**
+ * @param {import('./schemas/receipts.js').Receipt} receipt
+ * @returns {string[]} The attention reasons that a review would clear.
+ */
+export const getReviewableReasons = (receipt) =>
+  getAttentionReasons(receipt).filter((reason) => REVIEWABLE_REASONS.includes(reason));

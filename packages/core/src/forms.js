@@ -8,7 +8,7 @@ import { parseDecimal } from './numberText.js';
  * @param {z.core.$ZodIssue} issue
  * @returns {FieldError} The code under which the app translates the issue.
  */
-export const toFieldError = (issue) => {
+const toFieldError = (issue) => {
   const isText = issue.origin === 'string';
   if (issue.params?.errorCode) return { errorCode: issue.params.errorCode };
   if (issue.format === 'email') return { errorCode: 'invalidEmail' };

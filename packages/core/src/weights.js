@@ -32,7 +32,7 @@ export const sumKg = (weightsKg) => toKg(weightsKg.reduce((sum, kg) => sum + toG
  * @param {Tare} tare
  * @returns {number}
  */
-export const computeTareKg = ({ crates, crateWeightKg, containerTareKg }) =>
+const computeTareKg = ({ crates, crateWeightKg, containerTareKg }) =>
   toKg(crates * toGrams(crateWeightKg) + toGrams(containerTareKg));
 
 /**

@@ -1,12 +1,7 @@
-import { LIMITS } from '@kantari/core';
-
-import { AppError } from '../../utils/AppError';
 import { noticeDismissed } from '../slices/lastPull';
 import { receiveRecords } from './records';
-import { syncNow } from './sync';
 
-/** @import { ImportReport, User } from '@kantari/core' */
-/** @import { PickedFile } from '../../adapters/types' */
+/** @import { User } from '@kantari/core' */
 /** @import { Body } from '../../api/apiClient' */
 /** @import { Thunk } from '../store' */
 
@@ -78,42 +73,4 @@ export const dismissNotice =
   async (dispatch, getState, { api, commit }) => {
     await api.dismissNotice(noticeId);
     await commit(noticeDismissed(noticeId));
-  };
-
-/** @returns {Thunk<PickedFile | null>} Null when the user cancelled. */
-export const pickImportFile =
-  () =>
-  async (dispatch, getState, { documentPicker }) => {
-    const file = await documentPicker.pickSpreadsheet();
-    if (file?.byteCount > LIMITS.maxImportBytes) {
-      throw new AppError(
-        'import_too_large',
-        `byteCount=${file.byteCount} exceeds ${LIMITS.maxImportBytes}`,
-      );
-    }
-    return file;
-  };
-
-/**
- * @param {PickedFile} file
- * @param {{missingVatStatus?: 'special' | 'regular'}} [options]
- * @returns {Thunk<ImportReport>}
- */
-export const previewImport =
-  (file, options) =>
-  (dispatch, getState, { api }) =>
-    api.previewImport(file.uploadPart, options);
-
-/**
- * Saves the file's rows on the server, then pulls them.
- * @param {PickedFile} file
- * @param {{missingVatStatus?: 'special' | 'regular'}} [options]
- * @returns {Thunk<ImportReport>}
- */
-export const importProducers =
-  (file, options) =>
-  async (dispatch, getState, { api }) => {
-    const report = await api.importProducers(file.uploadPart, options);
-    await dispatch(syncNow());
-    return report;
   };

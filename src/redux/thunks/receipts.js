@@ -1,4 +1,4 @@
-import { correctionInputSchema, getAttentionReasons, REVIEWABLE_REASONS } from '@kantari/core';
+import { correctionInputSchema, getReviewableReasons } from '@kantari/core';
 import { v4 as uuidv4 } from 'uuid';
 
 import { applyReceiptItem, createOutboxItem } from '../../sync/outbox';
@@ -74,9 +74,7 @@ export const resendReceipt = (receiptId) =>
  */
 export const markReviewed = (receipt) =>
   changeReceipt(receipt.id, ({ author }) => {
-    const reasons = getAttentionReasons(receipt).filter((reason) =>
-      REVIEWABLE_REASONS.includes(reason),
-    );
+    const reasons = getReviewableReasons(receipt);
     return { kind: 'review', payload: { ...author, revision: receipt.revision, reasons } };
   });
 

@@ -37,7 +37,7 @@ const requeueLostCorrections =
       return items.length > 0 ? correctionsRequeued({ items, storedReceipts }) : null;
     });
 
-// Works out which items are done, and replays the others over the server's version of their receipt.
+// Determines which items are acknowledged, and replays the others over the server's version of their receipt.
 const reconcileOutbox = (state, receipts, acknowledgedItem) => {
   const acknowledgedItemIds = acknowledgedItem ? [acknowledgedItem.id] : [];
   const unsyncedReceipts = {};

@@ -1,7 +1,7 @@
 import { buildReceipt } from '@kantari/core/test/builders';
 
 import { assertRowCountIsAllowed } from '../../../src/exports';
-import { exportReceipts } from '../../../src/redux/thunks/documents';
+import { exportReceipts } from '../../../src/redux/thunks/exports';
 import { receiveRecords } from '../../../src/redux/thunks/records';
 import { setUpPhone } from '../store/setUpPhone';
 

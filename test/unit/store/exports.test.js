@@ -1,7 +1,7 @@
 import { sumKg } from '@kantari/core';
 
 import { selectSeasonSummary } from '../../../src/redux/selectors/summary';
-import { exportReceipts } from '../../../src/redux/thunks/documents';
+import { exportReceipts } from '../../../src/redux/thunks/exports';
 import { voidReceipt } from '../../../src/redux/thunks/receipts';
 import { syncNow } from '../../../src/redux/thunks/sync';
 import { weighDraft } from '../../support/storeDriver';

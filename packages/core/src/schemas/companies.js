@@ -13,7 +13,7 @@ import {
   versionSchema,
 } from './fields.js';
 
-export const timeZoneSchema = z
+const timeZoneSchema = z
   .string()
   .refine(
     (name) => /^[\w/+-]+$/.test(name) && moment.tz.zone(name) !== null,

@@ -1,7 +1,8 @@
 import { ActivityIndicator, Pressable } from 'react-native';
 
-import { colors, useHasLargeText } from '../../../themes';
+import { colors } from '../../../themes';
 import { useAsyncPress } from '../../../utils/useAsyncPress';
+import { useHasLargeText } from '../../../utils/useHasLargeText';
 import AppText from '../../basics/appText';
 import Icon from '../../basics/icon';
 

@@ -1,7 +1,8 @@
 import { View } from 'react-native';
 
-import { tones, useHasLargeText } from '../../../themes';
+import { tones } from '../../../themes';
 import { useTranslation } from '../../../translations';
+import { useHasLargeText } from '../../../utils/useHasLargeText';
 import AppText from '../../basics/appText';
 import Icon from '../../basics/icon';
 import Button from '../../buttons/button';

@@ -1,7 +1,7 @@
 import { Children } from 'react';
 import { View } from 'react-native';
 
-import { useHasLargeText } from '../../../themes';
+import { useHasLargeText } from '../../../utils/useHasLargeText';
 
 /**
  * Fields of equal width, side by side. With large system text they are stacked.

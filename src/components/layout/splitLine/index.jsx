@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 
-import { useHasLargeText } from '../../../themes';
+import { useHasLargeText } from '../../../utils/useHasLargeText';
 
 /**
  * Content that fills a line, with `end` beside it. With large system text, `end` goes below.

@@ -1,7 +1,7 @@
 import { Pressable, View } from 'react-native';
 
-import { useHasLargeText } from '../../../themes';
 import { useAsyncPress } from '../../../utils/useAsyncPress';
+import { useHasLargeText } from '../../../utils/useHasLargeText';
 import AppText from '../../basics/appText';
 import Avatar from '../../basics/avatar';
 import Icon from '../../basics/icon';

@@ -1,6 +1,7 @@
 import { View } from 'react-native';
 
-import { tones, useHasLargeText } from '../../../themes';
+import { tones } from '../../../themes';
+import { useHasLargeText } from '../../../utils/useHasLargeText';
 import Icon from '../../basics/icon';
 import ListRow from '../listRow';
 

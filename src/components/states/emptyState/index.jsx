@@ -1,4 +1,4 @@
-import { useHasLargeText } from '../../../themes';
+import { useHasLargeText } from '../../../utils/useHasLargeText';
 import { useIsCompact } from '../../../utils/useIsCompact';
 import Button from '../../buttons/button';
 import Illustration from '../../graphics/illustration';

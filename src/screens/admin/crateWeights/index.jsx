@@ -1,8 +1,8 @@
 import { View } from 'react-native';
 
 import { AppText, FormScreen, ScreenHeader } from '../../../components';
-import { useHasLargeText } from '../../../themes';
 import { useFormat, useTranslation } from '../../../translations';
+import { useHasLargeText } from '../../../utils/useHasLargeText';
 import DiscardGuard from '../../shared/discardGuard';
 import FormFooter from '../../shared/formFooter';
 import FormTextField from '../../shared/formTextField';

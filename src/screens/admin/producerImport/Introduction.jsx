@@ -2,7 +2,7 @@ import { ScrollView, View } from 'react-native';
 import { useDispatch } from 'react-redux';
 
 import { AppText, Button, Icon, Illustration, RowText } from '../../../components';
-import { shareFile } from '../../../redux/thunks/documents';
+import { shareFile } from '../../../redux/thunks/exports';
 import { useTranslation } from '../../../translations';
 import { useIsCompact } from '../../../utils/useIsCompact';
 import { useErrorToast } from '../../shared/hooks/useErrorToast';

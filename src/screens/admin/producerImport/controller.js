@@ -1,7 +1,11 @@
 import { useState } from 'react';
 import { useDispatch } from 'react-redux';
 
-import { importProducers, pickImportFile, previewImport } from '../../../redux/thunks/admin';
+import {
+  importProducers,
+  pickImportFile,
+  previewImport,
+} from '../../../redux/thunks/producerImport';
 import { useAsyncPress } from '../../../utils/useAsyncPress';
 
 /** @import { ImportReport } from '@kantari/core' */

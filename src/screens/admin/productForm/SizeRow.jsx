@@ -2,8 +2,8 @@ import { useFormState } from 'react-hook-form';
 import { View } from 'react-native';
 
 import { IconButton } from '../../../components';
-import { useHasLargeText } from '../../../themes';
 import { useTranslation } from '../../../translations';
+import { useHasLargeText } from '../../../utils/useHasLargeText';
 import FormTextField from '../../shared/formTextField';
 import { getFieldProps } from '../../shared/inputProps';
 

@@ -2,8 +2,8 @@ import { View } from 'react-native';
 
 import { AppText, OptionCard } from '../../../components';
 import { EXPORT_FORMATS } from '../../../exports';
-import { useHasLargeText } from '../../../themes';
 import { useTranslation } from '../../../translations';
+import { useHasLargeText } from '../../../utils/useHasLargeText';
 
 const ICONS_BY_FORMAT = {
   xlsx: 'file-excel-outline',

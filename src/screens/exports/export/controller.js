@@ -4,7 +4,7 @@ import { useSelector, useStore } from 'react-redux';
 
 import { filterDays, selectDays } from '../../../redux/selectors/receipts';
 import { selectCompany } from '../../../redux/selectors/session';
-import { exportReceipts } from '../../../redux/thunks/documents';
+import { exportReceipts } from '../../../redux/thunks/exports';
 import { syncNow } from '../../../redux/thunks/sync';
 import { useTranslation } from '../../../translations';
 import { showToast } from '../../../utils/toast';

@@ -1,8 +1,8 @@
 import { View } from 'react-native';
 
 import { AppText, Avatar, SplitLine, StatusChip, SuccessBanner } from '../../../components';
-import { useHasLargeText } from '../../../themes';
 import { useFormat, useTranslation } from '../../../translations';
+import { useHasLargeText } from '../../../utils/useHasLargeText';
 import { STYLES_BY_REASON } from '../shared/reasonChips';
 
 const getStatusChip = (t, { formatDate, formatDayMonth, formatTime }, receipt) => {

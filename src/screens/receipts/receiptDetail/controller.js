@@ -1,4 +1,4 @@
-import { getAttentionReasons, REVIEWABLE_REASONS } from '@kantari/core';
+import { getReviewableReasons } from '@kantari/core';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
@@ -31,9 +31,6 @@ const ICONS_BY_ACTION = {
   review: 'check',
 };
 
-const needsReview = (receipt) =>
-  getAttentionReasons(receipt).some((reason) => REVIEWABLE_REASONS.includes(reason));
-
 const listActionNames = (receipt, canWeigh) => {
   if (!canWeigh) return ['share'];
   return [
@@ -42,7 +39,7 @@ const listActionNames = (receipt, canWeigh) => {
     'editEmail',
     'anotherProduct',
     ...(receipt.isVoid ? ['reissue'] : ['correct', 'void']),
-    ...(needsReview(receipt) ? ['review'] : []),
+    ...(getReviewableReasons(receipt).length > 0 ? ['review'] : []),
   ];
 };
 

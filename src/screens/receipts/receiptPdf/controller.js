@@ -20,7 +20,7 @@ export const useHasTransitionEnded = () => {
  * @param {import('@kantari/core').Receipt} receipt
  * @param {import('../shared/pdfCache').PdfCache} pdfCache
  * @param {boolean} canBuild
- * @returns {{pdf?: import('../../../redux/thunks/documents').ReceiptPdf, error?: Error, reportViewError: (error: Error) => void, rebuildPdf: () => Promise<void>}}
+ * @returns {{pdf?: import('../../../redux/thunks/pdf').ReceiptPdf, error?: Error, reportViewError: (error: Error) => void, rebuildPdf: () => Promise<void>}}
  */
 export const useReceiptPdf = (receipt, pdfCache, canBuild) => {
   const pdfKey = canBuild ? getPdfKey(receipt) : null;

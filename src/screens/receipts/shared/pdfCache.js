@@ -1,11 +1,11 @@
 import { getReceiptNumber, hasPhoto } from '@kantari/core';
 
-import { createReceiptPdf } from '../../../redux/thunks/documents';
+import { createReceiptPdf } from '../../../redux/thunks/pdf';
 import { loadReceipt } from '../../../redux/thunks/records';
 
 /** @import { Receipt } from '@kantari/core' */
 /** @import { Thunk } from '../../../redux/store' */
-/** @import { ReceiptPdf } from '../../../redux/thunks/documents' */
+/** @import { ReceiptPdf } from '../../../redux/thunks/pdf' */
 
 /**
  * @param {Receipt} receipt

@@ -3,7 +3,7 @@ import { useMemo, useState } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 
 import { selectIsOnline } from '../../../redux/selectors/sync';
-import { shareReceiptPdf } from '../../../redux/thunks/documents';
+import { shareReceiptPdf } from '../../../redux/thunks/pdf';
 import { useTranslation } from '../../../translations';
 import { useConfirmation } from '../../shared/hooks/useConfirmation';
 import { useErrorToast } from '../../shared/hooks/useErrorToast';
