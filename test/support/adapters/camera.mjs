@@ -10,14 +10,12 @@ import { computeSha256, createJpeg } from './jpeg.mjs';
 export const createScriptedCamera = (files) => {
   const queuedCaptures = [];
   let recoverableBytes = null;
-  let captureCount = 0;
 
   const savePhoto = (bytes) => files.writeTemporaryFile('photo.jpg', bytes);
   const describePhoto = (bytes) => ({ bytes, checksum: computeSha256(bytes) });
 
   const camera = {
     capturePhoto: async () => {
-      captureCount += 1;
       recoverableBytes = null;
       const capture = queuedCaptures.shift();
       return capture ? capture() : savePhoto(createJpeg());
@@ -48,7 +46,6 @@ export const createScriptedCamera = (files) => {
       });
       return bytes && describePhoto(bytes);
     },
-    getCaptureCount: () => captureCount,
   };
 
   return { camera, controls };

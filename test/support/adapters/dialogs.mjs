@@ -21,7 +21,6 @@ export const createScriptedDialogs = (readUri) => {
 
   const controls = {
     listSharedFiles: () => [...sharedFiles],
-    queueShareCancel: () => queuedShares.push(() => false),
     queueShareError: () => queuedShares.push(() => Promise.reject(new Error('shareFile failed'))),
     queueDocument: ({ name = 'producers.csv', content = 'Name,VAT number\n', byteCount } = {}) => {
       const uploadPart = new File([content], name);

@@ -6,7 +6,7 @@ const MAX_ENTRIES_PER_WRITE = 999;
 
 // Counts operations and runs the interceptors that select them.
 const createOperationCounter = () => {
-  let interceptors = [];
+  const interceptors = [];
   let operationCount = 0;
 
   const addInterceptor = (intercept, { nth = 1, count = 1 } = {}) =>
@@ -14,9 +14,6 @@ const createOperationCounter = () => {
 
   return {
     getCount: () => operationCount,
-    clearFaults: () => {
-      interceptors = [];
-    },
     addFailure: (message, selection) =>
       addInterceptor(() => Promise.reject(new Error(message)), selection),
     addGate: (selection) => {
@@ -100,11 +97,6 @@ export const createMemoryStorage = () => {
     // Both delay the operation until the returned function is called.
     holdWrite: writes.addGate,
     holdRead: reads.addGate,
-    clearStorageFaults: () => {
-      reads.clearFaults();
-      writes.clearFaults();
-    },
-    getReadCount: reads.getCount,
     getWriteCount: writes.getCount,
     getWrittenByteCount: () => writtenByteCount,
     listDatabaseNames: () => [...databases.keys()],

@@ -31,7 +31,7 @@ const generateLogin = (role) => ({
  * @param {'operator' | 'admin' | 'accountant'} role
  * @returns {Promise<Account>}
  */
-export const addUser = async (backend, admin, role) => {
+const addUser = async (backend, admin, role) => {
   const login = generateLogin(role);
   await inviteUser(admin, login);
   const invitation = await backend.mailbox.waitForMessageTo(login.email);

@@ -18,7 +18,6 @@ import { waitUntil } from '../../../dev/services/waitUntil.mjs';
  * @property {(address: string, options?: {index?: number, timeoutMs?: number}) => Promise<Message>} waitForMessageTo
  *   `index` counts that address's messages from 0.
  * @property {(isRefusing: boolean) => void} setRefusing While true, every recipient gets a 451.
- * @property {() => number} getRefusalCount
  * @property {() => Promise<void>} stop
  */
 
@@ -28,7 +27,7 @@ import { waitUntil } from '../../../dev/services/waitUntil.mjs';
  */
 export const startMailbox = async () => {
   const messages = [];
-  const state = { isRefusing: false, refusalCount: 0 };
+  const state = { isRefusing: false };
 
   const smtpServer = new SMTPServer({
     disabledCommands: ['AUTH', 'STARTTLS'],
@@ -36,7 +35,6 @@ export const startMailbox = async () => {
     closeTimeout: 100,
     onRcptTo: (address, session, callback) => {
       if (!state.isRefusing) return callback();
-      state.refusalCount += 1;
       return callback(Object.assign(new Error('Mailbox unavailable'), { responseCode: 451 }));
     },
     onData: (stream, session, callback) => {
@@ -68,7 +66,6 @@ export const startMailbox = async () => {
     setRefusing: (isRefusing) => {
       state.isRefusing = isRefusing;
     },
-    getRefusalCount: () => state.refusalCount,
     stop: () =>
       new Promise((resolve) => {
         smtpServer.close(resolve);

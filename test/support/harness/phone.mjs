@@ -10,7 +10,6 @@ import { readFile } from 'node:fs/promises';
  * @property {(photo: {displayText?: string, file?: InputFile, terminatesApp?: boolean}) => Promise<void>} takePhoto
  *   With neither `displayText` nor `file`, the photo has no display.
  * @property {(code: 'empty_photo' | 'camera_denied') => Promise<void>} failCamera
- * @property {() => Promise<void>} cancelCamera
  * @property {(day: string) => Promise<void>} pickDate Takes `YYYY-MM-DD`.
  * @property {(file: InputFile, openPicker: () => Promise<unknown>) => Promise<void>} pickDocument
  * @property {(share: () => Promise<unknown>) => Promise<{fileName: string, content: Buffer}>} receiveSharedFile
@@ -52,7 +51,6 @@ const createPhone = (page) => {
     pageErrors,
     takePhoto,
     failCamera: (code) => clickButton(FAULT_BUTTON_NAMES[code]),
-    cancelCamera: () => clickButton('Cancel'),
     pickDate: async (day) => {
       await dialog.locator('[type=date]').fill(day);
       await dialog.locator('[type=submit]').click();
