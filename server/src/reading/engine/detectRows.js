@@ -5,9 +5,10 @@ import { padImage } from './sampleRegion.js';
 
 /** @typedef {import('./modelFormat.js').Region & { score: number }} Row */
 
-const MIN_CELL_SCORE = 0.12;
+// Low, because a small display can score little in the scan and highly once it is enlarged.
+const MIN_CELL_SCORE = 0.02;
 const MAX_CELL_COUNT = 600;
-const MAX_PROPOSAL_COUNT = 12;
+const MAX_PROPOSAL_COUNT = 16;
 const MIN_ROW_SCORE = 0.3;
 const MAX_ROW_COUNT = 5;
 const REFINEMENT_DIGIT_HEIGHT = 20;
@@ -142,5 +143,8 @@ export const detectRows = async (runDetector, pyramid) => {
       .slice(0, MAX_PROPOSAL_COUNT)
       .map((row) => refineRow(runDetector, pyramid, row)),
   );
-  return removeDuplicates(refinedRows.filter((row) => row?.score >= MIN_ROW_SCORE)).slice(0, MAX_ROW_COUNT);
+  return removeDuplicates(refinedRows.filter((row) => row?.score >= MIN_ROW_SCORE)).slice(
+    0,
+    MAX_ROW_COUNT,
+  );
 };
