@@ -112,6 +112,12 @@ export const adminScenarios = {
     await app.capture('import-result', 'producerImport.result.title');
   },
 
+  noProducts: async (app) => {
+    await app.transformSyncPages((page) => ({ ...page, products: [] }));
+    await openSetting(app, 'admin.products.summary');
+    await app.capture('products-empty', 'admin.products.emptyTitle');
+  },
+
   longNames: async (app) => {
     await app.transformSyncPages(lengthenRecords);
     await openSetting(app, 'admin.products.summary');

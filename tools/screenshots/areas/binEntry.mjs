@@ -61,5 +61,20 @@ export const binEntryScenarios = {
     await app.pressButtons('common.back');
     await app.pressText(app.t('common.binNumber', { number: 1 }));
     await captureEntry(app, 'editing', 'weighing.readFromPhoto');
+    await app.typeDigits('5');
+    await app.pressButtons('common.confirm');
+    await captureEntry(app, 'below-tare', 'validation.netNotPositive');
+  },
+
+  tareChange: async (app) => {
+    await app.signIn('operator');
+    await startWeighing(app);
+    await weighBins(app, [520, 131]);
+    await app.pressButtons('common.moreActions', 'weighing.edit.product');
+    await app.fillField('weighing.containerTare', '120');
+    await app.pressButtons('common.save');
+    await app.capture('below-tare-in-list', 'validation.netNotPositive');
+    await app.pressButtons('weighing.finish');
+    await app.capture('below-tare-in-review', 'weighing.issueNote');
   },
 };

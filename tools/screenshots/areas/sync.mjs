@@ -28,6 +28,10 @@ export const syncScenarios = {
     await app.pressButtons('common.back');
     await app.openTab('summary.attention');
     await app.capture('unsent-change', 'summary.onlyOutboxMessage');
+    await startWeighing(app);
+    await app.waitForText('weighing.noBins');
+    await app.pressButtons('common.back');
+    await app.capture('unsent-change-with-draft', 'summary.inProgress');
   },
 
   unsentReceipt: async (app) => {
@@ -54,5 +58,10 @@ export const syncScenarios = {
     await app.failRequests(SYNC_PATH, 403, 'access_revoked');
     await app.setAirplaneMode(false);
     await app.capture('revoked-unsent', 'errors.access_revoked');
+
+    await app.transformSyncPages(removeReceipts);
+    await app.signIn('accountant');
+    await openSyncSheet(app);
+    await app.capture('operator-needed', 'sync.states.operatorNeeded.title');
   },
 };

@@ -32,6 +32,7 @@ const ProductsScreen = ({ navigation }) => {
         sections={sections.filter(({ data }) => data.length > 0)}
         renderItem={renderProduct}
         renderSectionHeader={renderCountedSection}
+        contentContainerStyle={{ flexGrow: 1 }}
         {...refreshProps}
         ListHeaderComponent={
           areCrateWeightsConfirmed ? null : (
