@@ -76,7 +76,7 @@ const createInspectors = (state) => {
     listProducers: () => parseRows('producers', producerSchema),
     listReceipts: () => parseRows('receipts', receiptSchema),
     getReceipt: (id) => receiptSchema.parse(state.receipts.get(id)),
-      listPhotos: () => [...state.photos.values()],
+    listPhotos: () => [...state.photos.values()],
     // Sends the queued emails first. An email's `kind` is `receipt`, `invitation` or `notice`.
     listEmails: () => {
       sendQueuedEmails(state);
